@@ -1,0 +1,37 @@
+import express, { Router } from 'express';
+import { getUserId } from '../auth/authenticate.js';
+import type { Dependencies } from '../dependencies.js';
+import { parseBody } from '../http/validation.js';
+import { MAX_SYNC_BODY_BYTES } from '../limits.js';
+import { groupRows } from './groupRows.js';
+import { pullPage } from './pull.js';
+import { pushRows } from './push.js';
+import { syncEnvelopeSchema, type SyncResponse } from './schemas.js';
+import { validateChanges } from './validateChanges.js';
+
+export function createSyncRouter(dependencies: Dependencies): Router {
+  const { database, clock } = dependencies;
+  const parseJson = express.json({ limit: MAX_SYNC_BODY_BYTES });
+
+  return Router().post('/', parseJson, async (request, response) => {
+    const userId = getUserId(response);
+    const { since, changes } = parseBody(syncEnvelopeSchema, request);
+    const { pushedRows, rejectedRows } = validateChanges(changes);
+
+    const push = await pushRows(dependencies, userId, pushedRows);
+    // The range ends before the push, so the client does not download its own rows.
+    const page = await pullPage(database, {
+      userId,
+      afterMs: since === null ? 0 : Date.parse(since),
+      throughMs: push.previousCursorMs,
+    });
+
+    response.json({
+      serverTime: new Date(page.hasMore ? page.endMs : push.cursorMs).toISOString(),
+      serverClockTime: new Date(clock.now()).toISOString(),
+      hasMore: page.hasMore,
+      rejectedRows,
+      ...groupRows([...page.rows, ...push.corrections]),
+    } satisfies SyncResponse);
+  });
+}

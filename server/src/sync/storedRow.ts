@@ -1,0 +1,34 @@
+import type { syncRows } from '../database/tables.js';
+import type { Collection, Row } from './rowSchemas.js';
+
+export type StoredRow = Omit<typeof syncRows.$inferSelect, 'userId' | 'serverUpdatedAtMs'>;
+
+/** What a response needs of a stored row. Null `content` marks a purged row. */
+export type OutgoingRow = Pick<StoredRow, 'collection' | 'id' | 'content'>;
+
+export function formatRowKey(collection: Collection, id: string): string {
+  return `${collection}/${id}`;
+}
+
+function getParentId(content: Row): string | null {
+  if ('routineId' in content) return content.routineId;
+  return 'occurrenceId' in content ? content.occurrenceId : null;
+}
+
+export function createStoredRow(
+  collection: Collection,
+  content: Row,
+  clampedFromMs: number | null,
+): StoredRow {
+  return {
+    collection,
+    id: content.id,
+    content,
+    contentBytes: Buffer.byteLength(JSON.stringify(content)),
+    deleted: content.deleted,
+    parentId: getParentId(content),
+    photoKey: 'photoRemoteKey' in content ? content.photoRemoteKey : null,
+    updatedAtMs: Date.parse(content.updatedAt),
+    clampedFromMs,
+  };
+}
