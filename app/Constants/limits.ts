@@ -1,0 +1,12 @@
+/** Maximum lengths in graphemes, counted after trimming. */
+export const MAX_LENGTH = {
+  routineName: 60,
+  categoryName: 60,
+  eventTitle: 80,
+  note: 1000,
+} as const;
+
+/** Minutes before an event at which its reminder can fire. */
+export const EVENT_REMINDER_OFFSETS = [0, 10, 60, 1440] as const;
+
+export const SORT_INDEX_GAP = 1024;

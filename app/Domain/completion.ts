@@ -1,0 +1,44 @@
+import type { DateRange, DateString, Occurrence, Routine } from '@Types/entities';
+
+import { getEarlierDate } from './dates';
+import { type DueOccurrence, listDueOccurrences } from './dueOccurrences';
+
+export interface Completion {
+  doneCount: number;
+  /** Includes rested occurrences. */
+  dueCount: number;
+  restedCount: number;
+  /** Today's unsettled occurrences. */
+  pendingCount: number;
+  /** `doneCount / (dueCount - restedCount)`, or null when the denominator is 0. */
+  completionRate: number | null;
+}
+
+/** Occurrences after `today` count in no figure. */
+export function summarizeCompletion(
+  dueOccurrences: readonly DueOccurrence[],
+  today: DateString,
+): Completion {
+  const counted = dueOccurrences.filter(({ date }) => date <= today);
+  const doneCount = counted.filter(({ status }) => status === 'done').length;
+  const restedCount = counted.filter(({ status }) => status === 'rested').length;
+  const pending = counted.filter(({ status, date }) => status === 'unsettled' && date === today);
+  const denominator = counted.length - restedCount;
+  return {
+    doneCount,
+    dueCount: counted.length,
+    restedCount,
+    pendingCount: pending.length,
+    completionRate: denominator === 0 ? null : doneCount / denominator,
+  };
+}
+
+export function calculateCompletion(
+  routines: readonly Routine[],
+  occurrences: readonly Occurrence[],
+  { start, end }: DateRange,
+  today: DateString,
+): Completion {
+  const range = { start, end: getEarlierDate(end, today) };
+  return summarizeCompletion(listDueOccurrences(routines, occurrences, range), today);
+}

@@ -1,0 +1,11 @@
+import type { OccurrenceKey } from '@Types/entities';
+import { v5 as createUuidV5 } from 'uuid';
+
+/** Part of the stored format: another namespace would give existing occurrences second IDs. */
+const OCCURRENCE_NAMESPACE = '5b0f6c1e-7d43-4b8a-9c52-3e1a8f6d2b90';
+
+/** Deterministic, so that two devices that settle the same occurrence write the same row. */
+export function getOccurrenceId(key: OccurrenceKey): string {
+  const date = key.originalDate ?? key.date;
+  return createUuidV5(`${key.routineId}/${date}/${String(key.isMakeup)}`, OCCURRENCE_NAMESPACE);
+}

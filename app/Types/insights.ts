@@ -1,0 +1,5 @@
+import type { DateString } from './entities';
+
+export interface AppliedSuggestion {
+  weekStart: DateString;
+}

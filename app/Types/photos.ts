@@ -1,0 +1,4 @@
+/** The row that receives a picker result after Android has destroyed the activity. */
+export interface PendingPhotoTarget {
+  recordId: string;
+}
