@@ -1,0 +1,33 @@
+import type { DateRange, Occurrence } from '@Types/entities';
+import { and, between, eq, not } from 'drizzle-orm';
+
+import { entityColumns } from './columns';
+import type { Reader } from './database';
+import { occurrences } from './schema';
+import { isOneOf } from './storedRows';
+
+/** Live rows in `range`, unsorted. Without `routineIds` it includes deleted routines' rows. */
+export async function listOccurrences(
+  { orm }: Reader,
+  { start, end }: DateRange,
+  routineIds?: readonly string[],
+): Promise<Occurrence[]> {
+  return orm
+    .select(entityColumns.occurrences)
+    .from(occurrences)
+    .where(
+      and(
+        routineIds && isOneOf(occurrences.routineId, routineIds),
+        between(occurrences.date, start, end),
+        not(occurrences.deleted),
+      ),
+    );
+}
+
+export async function findOccurrence({ orm }: Reader, id: string): Promise<Occurrence | null> {
+  const [occurrence] = await orm
+    .select(entityColumns.occurrences)
+    .from(occurrences)
+    .where(and(eq(occurrences.id, id), not(occurrences.deleted)));
+  return occurrence ?? null;
+}
