@@ -1,0 +1,5 @@
+import type { AccountServices } from './accountServices';
+
+export function createNativeAccountServices(): AccountServices {
+  return {};
+}

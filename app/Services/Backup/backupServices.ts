@@ -1,0 +1,3 @@
+export interface BackupServices {
+  backupPlaceholder?: never;
+}

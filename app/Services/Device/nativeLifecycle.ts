@@ -1,0 +1,15 @@
+import { reloadAppAsync } from 'expo';
+import { AppState } from 'react-native';
+
+import type { Lifecycle } from './deviceServices';
+
+export const nativeLifecycle: Lifecycle = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener('foreground');
+      if (state === 'background') listener('background');
+    });
+    return () => subscription.remove();
+  },
+  reloadApp: () => reloadAppAsync(),
+};

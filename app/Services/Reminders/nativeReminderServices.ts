@@ -1,0 +1,5 @@
+import type { ReminderServices } from './reminderServices';
+
+export function createNativeReminderServices(): ReminderServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export interface ReminderServices {
+  reminderPlaceholder?: never;
+}

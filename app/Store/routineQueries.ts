@@ -1,0 +1,42 @@
+import type { TintName } from '@Constants/theme';
+import { listCategories } from '@Database/categoryRepository';
+import type { Reader } from '@Database/database';
+import { listRoutines } from '@Database/routineRepository';
+import { groupBy } from '@Domain/arrays';
+import type { Category, Routine } from '@Types/entities';
+
+import { defineQuery } from './queries';
+
+export interface CategorizedRoutine extends Routine {
+  /** Null when `categoryId` is null, or names a deleted or unknown category. */
+  category: Category | null;
+  tint: TintName;
+}
+
+export interface RoutineCatalog {
+  categories: Category[];
+  /** In display order: by category, Uncategorized last, then by `sortIndex`. */
+  routines: CategorizedRoutine[];
+}
+
+export async function loadRoutineCatalog(reader: Reader): Promise<RoutineCatalog> {
+  const categories = await listCategories(reader);
+  const routinesByCategory = groupBy(
+    await listRoutines(reader),
+    (routine) => categories.find(({ id }) => id === routine.categoryId) ?? null,
+  );
+  const routines = [...categories, null].flatMap((category) =>
+    (routinesByCategory.get(category) ?? []).map((routine): CategorizedRoutine => ({
+      ...routine,
+      category,
+      tint: category?.color ?? 'accent',
+    })),
+  );
+  return { categories, routines };
+}
+
+export const routineCatalogQuery = defineQuery({
+  name: 'routineCatalog',
+  topics: ['categories', 'routines'],
+  load: loadRoutineCatalog,
+});
