@@ -1,0 +1,19 @@
+import { useTheme } from '@Contexts/ThemeProvider';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** Renders nothing without a message. */
+export function FieldError({ message }: { message?: string }) {
+  const color = useTheme().tints.warning.solid;
+  if (!message) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="alert-circle" size={16} color={color} />
+      <Text role="alert" aria-live="polite" variant="caption" color={color}>
+        {message}
+      </Text>
+    </Row>
+  );
+}

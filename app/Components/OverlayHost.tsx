@@ -1,0 +1,54 @@
+import {
+  type ConfirmOptions,
+  type OverlayApi,
+  OverlayApiContext,
+  TopOverlayIdContext,
+} from '@Contexts/OverlayContext';
+import { PortalProvider } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
+import { type PropsWithChildren, useState } from 'react';
+
+import { ConfirmDialog } from './ConfirmDialog';
+import { Column } from './Layout';
+import { ToastHost } from './ToastHost';
+
+interface PendingConfirmation {
+  options: ConfirmOptions;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/** Hosts sheets, dialogs and toasts. Each screen has one: an iOS modal covers a root-level host. */
+export function OverlayHost({ children }: PropsWithChildren) {
+  const isFocused = useIsFocused();
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
+  const [overlayApi] = useState<OverlayApi>(() => ({
+    register(overlayId) {
+      setOverlayIds((ids) => [...ids, overlayId]);
+      return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+    },
+    confirm: (options) => new Promise((resolve) => setConfirmation({ options, resolve })),
+  }));
+
+  return (
+    <OverlayApiContext value={overlayApi}>
+      <TopOverlayIdContext value={overlayIds.at(-1)}>
+        <PortalProvider>
+          <Column flex={1} collapsable={false} aria-hidden={overlayIds.length > 0}>
+            {children}
+          </Column>
+          {confirmation && (
+            <ConfirmDialog
+              {...confirmation.options}
+              onAnswer={(isConfirmed) => {
+                setConfirmation(null);
+                confirmation.resolve(isConfirmed);
+              }}
+            />
+          )}
+        </PortalProvider>
+        {isFocused && <ToastHost />}
+      </TopOverlayIdContext>
+    </OverlayApiContext>
+  );
+}

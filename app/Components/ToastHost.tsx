@@ -1,0 +1,80 @@
+import type { IconName } from '@Constants/icons';
+import { RADIUS, SPACING } from '@Constants/theme';
+import { useRuntime } from '@Contexts/RuntimeProvider';
+import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
+import type { Toast } from '@Store/interfaceStore';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const DURATION_MS: Record<Toast['kind'], number> = { success: 2500, info: 5000, error: 5000 };
+
+const ICONS: Record<Toast['kind'], IconName> = {
+  success: 'checkmark-circle',
+  info: 'information-circle',
+  error: 'alert-circle',
+};
+
+function ToastCard({ message }: MessageComponentProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Row gap="sm" style={[styles.card, { marginTop: top + SPACING.sm }]}>
+      <Icon name={ICONS[message.type as Toast['kind']]} color={colors.background} />
+      <Text role="alert" variant="label" color={colors.background}>
+        {message.message}
+      </Text>
+    </Row>
+  );
+}
+
+/** Mounted on the focused screen only, so a toast moves to the next screen when a modal closes. */
+export function ToastHost() {
+  const { interfaceStore } = useRuntime();
+  const toast = useStore(interfaceStore, (state) => state.toast);
+  const flashMessageRef = useRef<FlashMessage>(null);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (!toast) {
+      flashMessageRef.current?.hideMessage();
+      return;
+    }
+    flashMessageRef.current?.showMessage({ message: toast.message, type: toast.kind as 'info' });
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => interfaceStore.setState({ toast: null }),
+      DURATION_MS[toast.kind],
+    );
+    return () => clearTimeout(timer);
+  }, [toast, interfaceStore]);
+
+  return (
+    <FlashMessage
+      ref={flashMessageRef}
+      position="top"
+      animated={!isMotionReduced}
+      autoHide={false}
+      canRegisterAsDefault={false}
+      onPress={() => interfaceStore.setState({ toast: null })}
+      MessageComponent={ToastCard}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  card: {
+    marginHorizontal: SPACING.lg,
+    padding: 14,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.text,
+  },
+}));

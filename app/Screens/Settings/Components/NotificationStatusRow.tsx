@@ -1,0 +1,3 @@
+export function NotificationStatusRow() {
+  return null;
+}

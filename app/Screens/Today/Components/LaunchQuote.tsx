@@ -1,0 +1,3 @@
+export function LaunchQuote() {
+  return null;
+}
