@@ -1,0 +1,36 @@
+import type { Services } from '@Services/services';
+import { use } from 'react';
+
+import { App } from '../../App';
+import { createBrowserAccountServices } from './browserAccountServices';
+import { createBrowserBackupServices } from './browserBackupServices';
+import { createBrowserDeviceServices } from './browserDeviceServices';
+import { createBrowserPhotoServices } from './browserPhotoServices';
+import { installBrowserPolyfills } from './browserPolyfills';
+import { createBrowserReminderServices } from './browserReminderServices';
+import { PhoneFrame } from './PhoneFrame';
+import { preparePreview } from './preparePreview';
+
+installBrowserPolyfills();
+
+const deviceServices = createBrowserDeviceServices();
+
+const services: Services = {
+  ...deviceServices,
+  ...createBrowserPhotoServices(),
+  ...createBrowserReminderServices(deviceServices.clock),
+  ...createBrowserAccountServices(),
+  ...createBrowserBackupServices(),
+};
+
+// When the database cannot be opened, App shows its recovery screen.
+const preparation = preparePreview(services).catch(console.error);
+
+export function BrowserRoot() {
+  use(preparation);
+  return (
+    <PhoneFrame>
+      <App services={services} />
+    </PhoneFrame>
+  );
+}

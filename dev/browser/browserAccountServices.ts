@@ -1,0 +1,5 @@
+import type { AccountServices } from '@Services/Auth/accountServices';
+
+export function createBrowserAccountServices(): AccountServices {
+  return {};
+}

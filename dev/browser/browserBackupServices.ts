@@ -1,0 +1,5 @@
+import type { BackupServices } from '@Services/Backup/backupServices';
+
+export function createBrowserBackupServices(): BackupServices {
+  return {};
+}

@@ -1,0 +1,27 @@
+import { BackHandler, TextInput } from 'react-native';
+
+type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
+
+/** Escape acts as Android Back. */
+function installBackHandler() {
+  let listeners: BackListener[] = [];
+  BackHandler.addEventListener = (_eventName, listener) => {
+    listeners = [listener, ...listeners];
+    return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
+  };
+  window.addEventListener('keydown', ({ key, timeStamp }) => {
+    if (key === 'Escape')
+      listeners.some((listener) => listener({ type: 'hardwareBackPress', timeStamp }));
+  });
+}
+
+/** Adds the React Native APIs that react-native-web lacks. */
+export function installBrowserPolyfills(): void {
+  installBackHandler();
+  // BottomSheetTextInput calls it on blur.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  const style = document.createElement('style');
+  style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+  document.head.append(style);
+}

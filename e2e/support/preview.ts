@@ -1,0 +1,36 @@
+import { expect, type Page, test as baseTest } from '@playwright/test';
+
+export { expect };
+
+/** Fails a test during which the page throws or logs an error. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      // Chromium logs each failed request, which the offline and error states cause on purpose.
+      const isFailedRequest = message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isFailedRequest) errors.push(message.text());
+    });
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** A Thursday morning. */
+export const DEFAULT_NOW = '2027-03-18T09:41:00Z';
+
+/** Opens the preview with these query parameters. The quote is skipped unless `quote` is `show`. */
+export async function openApp(page: Page, options: Record<string, string> = {}): Promise<void> {
+  const query = new URLSearchParams({ now: DEFAULT_NOW, quote: 'skip', ...options });
+  await page.goto(`/?${query.toString()}`);
+  await expect(page.getByRole('tablist', { includeHidden: true })).toBeAttached({
+    timeout: 90_000,
+  });
+}
+
+/** Saves `screenshots/<name>.png` after transitions have finished. */
+export async function captureScreenshot(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(700);
+  await page.screenshot({ path: `screenshots/${name}.png` });
+}

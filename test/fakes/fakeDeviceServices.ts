@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+
+import type { PickerRequest } from '@Services/Device/datePicker';
+import type {
+  Clock,
+  DeviceServices,
+  Lifecycle,
+  LifecycleEvent,
+} from '@Services/Device/deviceServices';
+
+import { TestSqlite } from '../support/sqlite';
+
+export class FixedClock implements Clock {
+  is24HourClock = true;
+  private now: Date;
+
+  constructor(now: string) {
+    this.now = new Date(now);
+  }
+
+  /** A string without an offset is wall-clock time in the current time zone. */
+  setNow(now: string): void {
+    this.now = new Date(now);
+  }
+
+  getNow = () => new Date(this.now);
+  getTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  uses24HourClock = () => this.is24HourClock;
+}
+
+class FakeLifecycle implements Lifecycle {
+  reloadApp = jest.fn(() => Promise.resolve());
+  private readonly listeners = new Set<(event: LifecycleEvent) => void>();
+
+  subscribe(listener: (event: LifecycleEvent) => void) {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emit(event: LifecycleEvent): void {
+    this.listeners.forEach((listener) => listener(event));
+  }
+}
+
+export function createFakeDeviceServices(now: string) {
+  const sqlite = new TestSqlite();
+  const services = {
+    openSqlite: jest.fn(() => Promise.resolve(sqlite)),
+    createUuid: (): string => randomUUID(),
+    getLanguageCodes: jest.fn(() => ['en']),
+    /** Logs by default, so that an unexpected error is visible in the test output. */
+    reportError: jest.fn((error: unknown) => console.error(error)),
+    clock: new FixedClock(now),
+    lifecycle: new FakeLifecycle(),
+    haptics: { play: jest.fn() },
+    datePicker: {
+      presentation: 'dialog',
+      open: jest.fn((_request: PickerRequest) => Promise.resolve<string | null>(null)),
+    },
+    appIcon: { closesAppOnChange: false, setIcon: jest.fn(() => Promise.resolve()) },
+    systemAppearance: { apply: jest.fn() },
+  } satisfies DeviceServices;
+  return { ...services, sqlite };
+}

@@ -1,0 +1,5 @@
+import { InMemoryPhotoFiles } from './InMemoryPhotoFiles';
+
+export function createFakePhotoServices() {
+  return { photoFiles: new InMemoryPhotoFiles() };
+}
