@@ -40,7 +40,7 @@ export async function readRows<C extends Collection>(
   const rows = await database.read(({ orm }) =>
     orm.select(entityColumns[collection]).from(table).orderBy(table.id),
   );
-  return rows as EntityCollections[C];
+  return rows as unknown as EntityCollections[C];
 }
 
 /** The real stores on real SQLite with a fake device. Timers and controllers are not started. */
