@@ -17,7 +17,7 @@ CREATE TABLE "sync_rows" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"collection" text NOT NULL,
-	"content" jsonb,
+	"content" json,
 	"content_bytes" integer NOT NULL,
 	"deleted" boolean NOT NULL,
 	"parent_id" uuid,
@@ -43,7 +43,7 @@ CREATE TABLE "users" (
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_rows" ADD CONSTRAINT "sync_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "sync_rows_pull_index" ON "sync_rows" USING btree ("user_id","server_updated_at_ms");--> statement-breakpoint
+CREATE INDEX "sync_rows_pull_index" ON "sync_rows" USING btree ("user_id","server_updated_at_ms") WHERE server_updated_at_ms > 0;--> statement-breakpoint
 CREATE INDEX "sync_rows_parent_index" ON "sync_rows" USING btree ("user_id","parent_id") WHERE parent_id is not null;--> statement-breakpoint
 CREATE INDEX "sync_rows_photo_index" ON "sync_rows" USING btree ("user_id","photo_key") WHERE photo_key is not null;--> statement-breakpoint
 CREATE INDEX "sync_rows_tombstone_index" ON "sync_rows" USING btree ("server_updated_at_ms") WHERE deleted and content is not null and collection <> 'occurrences';--> statement-breakpoint

@@ -5,7 +5,7 @@ import {
   customType,
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -63,8 +63,8 @@ export const syncRows = pgTable(
     userId: defineUserId(),
     id: uuid('id').notNull(),
     collection: text('collection').$type<Collection>().notNull(),
-    /** Null in a purge marker. */
-    content: jsonb('content').$type<Row>(),
+    /** Null in a purge marker. Not jsonb, because a pull sends this text as it is. */
+    content: json('content').$type<Row>(),
     contentBytes: integer('content_bytes').notNull(),
     deleted: boolean('deleted').notNull(),
     /** An occurrence's routine, or a record's occurrence. */
@@ -77,7 +77,11 @@ export const syncRows = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id, table.collection] }),
-    index('sync_rows_pull_index').on(table.userId, table.serverUpdatedAtMs),
+    // The condition holds for every row. It restricts the index to pulls: for an account that is
+    // missing from the statistics, the planner would also choose it for lookups by ID.
+    index('sync_rows_pull_index')
+      .on(table.userId, table.serverUpdatedAtMs)
+      .where(sql`server_updated_at_ms > 0`),
     index('sync_rows_parent_index')
       .on(table.userId, table.parentId)
       .where(sql`parent_id is not null`),

@@ -1,11 +1,26 @@
 import type { QueryExecutor } from '../database/connection.js';
-import { findPageEndMs, listRowsInRange, type PullRange } from './queries.js';
+import { PAGE_TARGET_BYTES, PAGE_TARGET_ROW_COUNT } from '../limits.js';
+import { listRowsInRange, summarizeWrites, type PullRange } from './queries.js';
 import type { OutgoingRow } from './storedRow.js';
 
 export interface Page {
   rows: OutgoingRow[];
   endMs: number;
   hasMore: boolean;
+}
+
+/** Returns the `serverUpdatedAtMs` at which the first page of `range` ends. */
+async function findPageEndMs(executor: QueryExecutor, range: PullRange): Promise<number> {
+  let rowCount = 0;
+  let byteCount = 0;
+  for (const write of await summarizeWrites(executor, range, PAGE_TARGET_ROW_COUNT)) {
+    rowCount += write.rowCount;
+    byteCount += write.byteCount;
+    if (rowCount >= PAGE_TARGET_ROW_COUNT || byteCount >= PAGE_TARGET_BYTES) {
+      return write.serverUpdatedAtMs;
+    }
+  }
+  return range.throughMs;
 }
 
 /**

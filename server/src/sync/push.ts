@@ -11,8 +11,8 @@ import { runTransaction } from '../database/connection.js';
 import type { Dependencies } from '../dependencies.js';
 import { releasePhotos } from '../photos/queries.js';
 import { listMergeInputIds, mergeRows, type MergeResult } from './merge.js';
-import { findRowsByIds, upsertRows } from './queries.js';
-import type { OutgoingRow } from './storedRow.js';
+import { buildUpsertStatement, findRowsByIds } from './queries.js';
+import type { StoredRow } from './storedRow.js';
 import type { PushedRow } from './validateChanges.js';
 
 export interface PushResult {
@@ -20,10 +20,10 @@ export interface PushResult {
   previousCursorMs: number;
   /** The account's `serverUpdatedAtMs` after the push. */
   cursorMs: number;
-  corrections: OutgoingRow[];
+  corrections: StoredRow[];
 }
 
-function createUnchangedResult(account: Account, corrections: OutgoingRow[]): PushResult {
+function createUnchangedResult(account: Account, corrections: StoredRow[]): PushResult {
   const cursorMs = account.serverUpdatedAtMs;
   return { previousCursorMs: cursorMs, cursorMs, corrections };
 }
@@ -63,7 +63,7 @@ export async function pushRows(
 
     const serverUpdatedAtMs = calculateNextServerUpdatedAtMs(account, nowMs);
     const rows = writes.map(({ row }) => row);
-    await upsertRows(transaction, userId, rows, serverUpdatedAtMs);
+    await transaction.execute(buildUpsertStatement(userId, rows, serverUpdatedAtMs));
     await releasePhotos(transaction, userId, listReleasedPhotoKeys(writes), nowMs);
     await updateAccount(transaction, userId, {
       serverUpdatedAtMs,

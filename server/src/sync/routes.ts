@@ -3,10 +3,11 @@ import { getUserId } from '../auth/authenticate.js';
 import type { Dependencies } from '../dependencies.js';
 import { parseBody } from '../http/validation.js';
 import { MAX_SYNC_BODY_BYTES } from '../limits.js';
-import { groupRows } from './groupRows.js';
 import { pullPage } from './pull.js';
 import { pushRows } from './push.js';
-import { syncEnvelopeSchema, type SyncResponse } from './schemas.js';
+import { syncEnvelopeSchema } from './schemas.js';
+import { serializeResponse } from './serializeResponse.js';
+import { addCorrections } from './storedRow.js';
 import { validateChanges } from './validateChanges.js';
 
 export function createSyncRouter(dependencies: Dependencies): Router {
@@ -26,12 +27,13 @@ export function createSyncRouter(dependencies: Dependencies): Router {
       throughMs: push.previousCursorMs,
     });
 
-    response.json({
+    const fields = {
       serverTime: new Date(page.hasMore ? page.endMs : push.cursorMs).toISOString(),
       serverClockTime: new Date(clock.now()).toISOString(),
       hasMore: page.hasMore,
       rejectedRows,
-      ...groupRows([...page.rows, ...push.corrections]),
-    } satisfies SyncResponse);
+    };
+    const rows = addCorrections(page.rows, push.corrections);
+    response.type('json').send(serializeResponse(fields, rows));
   });
 }

@@ -3,8 +3,12 @@ import type { Collection, Row } from './rowSchemas.js';
 
 export type StoredRow = Omit<typeof syncRows.$inferSelect, 'userId' | 'serverUpdatedAtMs'>;
 
-/** What a response needs of a stored row. Null `content` marks a purged row. */
-export type OutgoingRow = Pick<StoredRow, 'collection' | 'id' | 'content'>;
+export interface OutgoingRow {
+  collection: Collection;
+  id: string;
+  /** Null for a purged row. */
+  contentJson: string | null;
+}
 
 export function formatRowKey(collection: Collection, id: string): string {
   return `${collection}/${id}`;
@@ -31,4 +35,15 @@ export function createStoredRow(
     updatedAtMs: Date.parse(content.updatedAt),
     clampedFromMs,
   };
+}
+
+/** Adds `corrections` to `pulledRows`, replacing the rows that are in both. */
+export function addCorrections(pulledRows: OutgoingRow[], corrections: StoredRow[]): OutgoingRow[] {
+  if (corrections.length === 0) return pulledRows;
+  const rowsByKey = new Map(pulledRows.map((row) => [formatRowKey(row.collection, row.id), row]));
+  for (const { collection, id, content } of corrections) {
+    const contentJson = content && JSON.stringify(content);
+    rowsByKey.set(formatRowKey(collection, id), { collection, id, contentJson });
+  }
+  return [...rowsByKey.values()];
 }
