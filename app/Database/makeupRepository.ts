@@ -1,0 +1,39 @@
+import { getEarlierDate } from '@Domain/dates';
+import type { Draft, Occurrence } from '@Types/entities';
+import { and, eq, gte, not } from 'drizzle-orm';
+
+import { entityColumns } from './columns';
+import type { Transaction } from './database';
+import { saveRows } from './saveRows';
+import { occurrences } from './schema';
+import { isOneOf } from './storedRows';
+
+/**
+ * Deletes the pending makeup of each of `changedRows` whose status is not `moved`. Call it in the
+ * transaction that writes those rows, for a local edit and for rows that sync applies.
+ */
+export async function deleteObsoleteMakeups(
+  transaction: Transaction,
+  changedRows: readonly Draft<Occurrence>[],
+): Promise<void> {
+  const originals = changedRows.filter((row) => !row.isMakeup && row.status !== 'moved');
+  if (originals.length === 0) return;
+  const pendingMakeups = await transaction.orm
+    .select(entityColumns.occurrences)
+    .from(occurrences)
+    .where(
+      and(
+        isOneOf(occurrences.routineId, [...new Set(originals.map((row) => row.routineId))]),
+        gte(occurrences.date, originals.map((row) => row.date).reduce(getEarlierDate)),
+        eq(occurrences.isMakeup, true),
+        eq(occurrences.status, 'unsettled'),
+        not(occurrences.deleted),
+      ),
+    );
+  const tombstones = pendingMakeups
+    .filter(({ routineId, originalDate }) =>
+      originals.some((row) => row.routineId === routineId && row.date === originalDate),
+    )
+    .map((makeup) => ({ ...makeup, deleted: true }));
+  await saveRows(transaction, 'occurrences', tombstones);
+}
