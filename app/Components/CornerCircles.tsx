@@ -13,5 +13,5 @@ export function CornerCircles({ color, opacity = 1 }: { color: string; opacity?:
 const styles = StyleSheet.create({
   circle: { position: 'absolute', borderRadius: 80, pointerEvents: 'none' },
   top: { width: 150, height: 150, top: -88, right: -44 },
-  side: { width: 110, height: 110, top: 34, right: 28 },
+  side: { width: 120, height: 120, top: 26, right: -52 },
 });

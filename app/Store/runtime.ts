@@ -4,6 +4,7 @@ import type { Services } from '@Services/services';
 import { type AccountController, createAccountController } from './Account/accountController';
 import { startClock } from './clockStore';
 import { type CoreRuntime, createCoreRuntime } from './coreRuntime';
+import { attachPendingPhoto } from './photoActions';
 import { createReminderController, type ReminderController } from './Reminders/reminderController';
 
 export interface Runtime extends CoreRuntime {
@@ -37,6 +38,7 @@ export function getRuntime(services: Services): Promise<Runtime> {
 
 /** Starts the timers and subscriptions that run while the interface is mounted. */
 export function startRuntime(runtime: Runtime): () => void {
+  attachPendingPhoto(runtime).catch(runtime.services.reportError);
   const stopFunctions = [
     startClock(runtime.clockStore, runtime.services),
     runtime.reminders.start(),

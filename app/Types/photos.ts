@@ -1,4 +1,7 @@
-/** The row that receives a picker result after Android has destroyed the activity. */
-export interface PendingPhotoTarget {
+import type { OccurrenceKey } from './entities';
+
+/** Identifies a record, and the occurrence to create it for when it is not stored yet. */
+export interface RecordTarget {
   recordId: string;
+  occurrence: OccurrenceKey;
 }

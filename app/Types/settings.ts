@@ -1,7 +1,7 @@
 import type { AccountSettings } from './account';
 import type { DateString } from './entities';
 import type { AppliedSuggestion } from './insights';
-import type { PendingPhotoTarget } from './photos';
+import type { RecordTarget } from './photos';
 
 export const THEME_NAMES = ['burgundy', 'khaki', 'navy'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -21,5 +21,6 @@ export interface Settings extends AccountSettings {
   isQuoteEnabled: boolean;
   lastQuoteDate: DateString | null;
   appliedSuggestion: AppliedSuggestion | null;
-  pendingPhotoTarget: PendingPhotoTarget | null;
+  /** The record whose picker is open, kept in case Android destroys the activity meanwhile. */
+  pendingPhotoTarget: RecordTarget | null;
 }

@@ -11,6 +11,25 @@ export interface PhotoFiles {
   listKeys(): Promise<string[]>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+/** A JPEG within the size limits, without metadata, that is not stored yet. */
+export interface CapturedPhoto {
+  /** A temporary file, for the preview. */
+  uri: string;
+  bytes: Uint8Array;
+}
+
+export type PhotoPickResult =
+  { status: 'picked'; photo: CapturedPhoto } | { status: 'cancelled' | 'denied' };
+
+export interface PhotoPicker {
+  pick(source: PhotoSource): Promise<PhotoPickResult>;
+  /** The photo picked while Android had destroyed the activity, if any. */
+  getPendingPhoto(): Promise<CapturedPhoto | null>;
+}
+
 export interface PhotoServices {
   photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
 }

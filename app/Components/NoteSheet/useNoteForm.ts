@@ -1,0 +1,106 @@
+import { MAX_LENGTH } from '@Constants/limits';
+import { useRuntime } from '@Contexts/RuntimeProvider';
+import { measureLength } from '@Domain/text';
+import { useActionRunner } from '@Hooks/useActionRunner';
+import { useFormatter } from '@Hooks/useFormatter';
+import type { CapturedPhoto, PhotoSource } from '@Services/Photos/photoServices';
+import { pickPhoto } from '@Store/photoActions';
+import { saveRecord } from '@Store/recordActions';
+import type { Runtime } from '@Store/runtime';
+import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+/** `stored` is the record's current photo, which a save leaves as it is. */
+export type PhotoDraft =
+  { kind: 'stored'; key: string } | { kind: 'captured'; photo: CapturedPhoto } | null;
+
+export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord | null) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { services } = useRuntime();
+  const { runAction, isRunning } = useActionRunner();
+  // Fixed at opening, so a note begun before midnight is saved to that day.
+  const [target] = useState(() => {
+    const { routineId, date, isMakeup, originalDate } = occurrence;
+    return {
+      recordId: record?.id ?? services.createUuid(),
+      occurrence: { routineId, date, isMakeup, originalDate },
+    };
+  });
+  const [initialPhoto] = useState<PhotoDraft>(
+    record?.photoRemoteKey ? { kind: 'stored', key: record.photoRemoteKey } : null,
+  );
+  const [photo, setPhoto] = useState(initialPhoto);
+  const [photoFailure, setPhotoFailure] = useState<'denied' | 'failed' | null>(null);
+  const form = useForm({
+    mode: 'onChange',
+    defaultValues: { note: record?.note ?? '' },
+    resolver: (values) =>
+      measureLength(values.note) > MAX_LENGTH.note
+        ? {
+            values: {},
+            errors: {
+              note: {
+                type: 'tooLong',
+                message: t('common.tooLong', { max: formatNumber(MAX_LENGTH.note) }),
+              },
+            },
+          }
+        : { values, errors: {} },
+  });
+  const isNoteChanged = form.formState.isDirty;
+  const isPhotoChanged = photo !== initialPhoto;
+
+  /** An unchanged field is omitted, so an edit that synced in meanwhile is kept. */
+  const getNoteChange = () => (isNoteChanged ? form.getValues('note') : undefined);
+
+  async function save(): Promise<boolean> {
+    if (!(await form.trigger())) return false;
+    const capturedBytes = photo?.kind === 'captured' ? photo.photo.bytes : null;
+    const changes = {
+      note: getNoteChange(),
+      photoBytes: isPhotoChanged ? capturedBytes : undefined,
+    };
+    return runAction((runtime) => saveRecord(runtime, target, changes));
+  }
+
+  function clear(): Promise<boolean> {
+    return runAction((runtime) => saveRecord(runtime, target, { note: null, photoBytes: null }));
+  }
+
+  async function openPicker(runtime: Runtime, source: PhotoSource) {
+    try {
+      const result = await pickPhoto(runtime, target, source);
+      if (result.status === 'picked') setPhoto({ kind: 'captured', photo: result.photo });
+      setPhotoFailure(result.status === 'denied' ? 'denied' : null);
+    } catch (error) {
+      services.reportError(error);
+      setPhotoFailure('failed');
+    }
+  }
+
+  /** Saves the note first: Android can destroy the activity while the picker is open. */
+  async function addPhoto(source: PhotoSource): Promise<void> {
+    if (!(await form.trigger())) return;
+    await runAction(async (runtime) => {
+      const values = form.getValues();
+      await saveRecord(runtime, target, { note: getNoteChange() });
+      form.reset(values);
+      await openPicker(runtime, source);
+    });
+  }
+
+  return {
+    control: form.control,
+    photo,
+    photoFailure,
+    hasUnsavedChanges: isNoteChanged || isPhotoChanged,
+    isBusy: isRunning,
+    save,
+    clear,
+    addPhoto,
+    removePhoto: () => setPhoto(null),
+  };
+}
