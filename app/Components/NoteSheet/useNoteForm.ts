@@ -9,7 +9,7 @@ import { saveRecord } from '@Store/recordActions';
 import type { Runtime } from '@Store/runtime';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ResolverResult, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 /** `stored` is the record's current photo, which a save leaves as it is. */
@@ -34,10 +34,10 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
   );
   const [photo, setPhoto] = useState(initialPhoto);
   const [photoFailure, setPhotoFailure] = useState<'denied' | 'failed' | null>(null);
-  const form = useForm({
+  const form = useForm<{ note: string }>({
     mode: 'onChange',
     defaultValues: { note: record?.note ?? '' },
-    resolver: (values) =>
+    resolver: (values): ResolverResult<{ note: string }> =>
       measureLength(values.note) > MAX_LENGTH.note
         ? {
             values: {},
