@@ -140,4 +140,16 @@ export const snoozes = sqliteTable('snoozes', {
   fireAt: text('fire_at').notNull(),
 });
 
+/**
+ * Cache of each routine's streak at the end of `date`. Triggers in the migration
+ * `streak_checkpoint_triggers` delete a row when anything that it was calculated from changes.
+ */
+export const streakCheckpoints = sqliteTable('streak_checkpoints', {
+  routineId: text('routine_id').primaryKey(),
+  date: text('date').notNull(),
+  currentStreak: integer('current_streak').notNull(),
+  /** Null until the whole history has been read once. */
+  bestStreak: integer('best_streak'),
+});
+
 export const syncedTables = { categories, routines, occurrences, records, events };

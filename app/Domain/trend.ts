@@ -1,0 +1,107 @@
+import type { DateRange, DateString } from '@Types/entities';
+import type { Period, RateCounts, TrendLabel } from '@Types/insights';
+
+import { groupBy } from './arrays';
+import {
+  addDays,
+  countDaysBetween,
+  getEarlierDate,
+  getPeriodRange,
+  isInRange,
+} from './dates';
+import type { DueOccurrence } from './dueOccurrences';
+import { compareRates, countSamples, getRate, isBelowPercent } from './rates';
+
+const TAKING_ROOT_WEEK_COUNT = 3;
+const TAKING_ROOT_PERCENT = 80;
+const SLIPPING_POINTS = 20;
+const MIN_SAMPLE_COUNT = 3;
+
+export interface Trend {
+  label: TrendLabel;
+  /** 0 to 1, without today's pending occurrences; null for a zero denominator. */
+  rate: number | null;
+  previousRate: number | null;
+  hasSufficientSamples: boolean;
+}
+
+export interface TrendWindow {
+  today: DateString;
+  current: DateRange;
+  previous: DateRange;
+  /** The last Sunday that is before today and not after the period. */
+  lastFinishedWeekEnd: DateString;
+  /** The dates that every trend needs. It starts on a Monday. */
+  range: DateRange;
+}
+
+export function getTrendWindow({ kind, offset }: Period, today: DateString): TrendWindow {
+  const current = getPeriodRange(kind, today, offset);
+  const previous = getPeriodRange(kind, today, offset - 1);
+  const firstOpenDate = getEarlierDate(addDays(current.end, 1), today);
+  const lastFinishedWeekEnd = getPeriodRange('week', firstOpenDate, -1).end;
+  const start = getEarlierDate(
+    getPeriodRange('week', previous.start).start,
+    getPeriodRange('week', firstOpenDate, -TAKING_ROOT_WEEK_COUNT).start,
+  );
+  const range = { start, end: getEarlierDate(current.end, today) };
+  return { today, current, previous, lastFinishedWeekEnd, range };
+}
+
+/** The latest finished weeks that have a denominator, at most three. `due` is sorted by date. */
+function listFinishedWeekCounts(
+  due: readonly DueOccurrence[],
+  { lastFinishedWeekEnd, today }: TrendWindow,
+): RateCounts[] {
+  const samples = due.filter(
+    ({ date, status }) => date <= lastFinishedWeekEnd && status !== 'rested',
+  );
+  const weeks = groupBy(samples, ({ date }) =>
+    Math.floor(countDaysBetween(date, lastFinishedWeekEnd) / 7),
+  );
+  return [...weeks.values()]
+    .slice(-TAKING_ROOT_WEEK_COUNT)
+    .map((week) => countSamples(week, today));
+}
+
+/** True when weeks before those in `due` could still change the label, as after a pause. */
+export function needsEarlierWeeks(due: readonly DueOccurrence[], trendWindow: TrendWindow): boolean {
+  const weeks = listFinishedWeekCounts(due, trendWindow);
+  return weeks.length < TAKING_ROOT_WEEK_COUNT && !weeks.some(isBelowTakingRoot);
+}
+
+function isBelowTakingRoot(counts: RateCounts): boolean {
+  return isBelowPercent(counts, TAKING_ROOT_PERCENT);
+}
+
+function hasSlipped(current: RateCounts, previous: RateCounts): boolean {
+  const denominator = current.sampleCount * previous.sampleCount;
+  return denominator > 0 && compareRates(previous, current) * 100 >= SLIPPING_POINTS * denominator;
+}
+
+/** `due` is one routine's due occurrences by date, in whole weeks up to the end of `trendWindow.range`. */
+export function calculateTrend(due: readonly DueOccurrence[], trendWindow: TrendWindow): Trend {
+  const countRange = (range: DateRange) =>
+    countSamples(
+      due.filter(({ date }) => isInRange(date, range)),
+      trendWindow.today,
+    );
+  const current = countRange(trendWindow.current);
+  const previous = countRange(trendWindow.previous);
+  const hasSufficientSamples =
+    trendWindow.current.end < trendWindow.today || current.sampleCount >= MIN_SAMPLE_COUNT;
+
+  const weeks = listFinishedWeekCounts(due, trendWindow);
+  const isTakingRoot =
+    weeks.length === TAKING_ROOT_WEEK_COUNT &&
+    !weeks.some(isBelowTakingRoot) &&
+    !(hasSufficientSamples && isBelowTakingRoot(current));
+  const isSlipping = hasSufficientSamples && hasSlipped(current, previous);
+
+  return {
+    label: isTakingRoot ? 'takingRoot' : isSlipping ? 'slipping' : 'steady',
+    rate: getRate(current),
+    previousRate: getRate(previous),
+    hasSufficientSamples,
+  };
+}

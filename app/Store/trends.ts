@@ -1,0 +1,50 @@
+import type { Reader } from '@Database/database';
+import { listOccurrences } from '@Database/occurrenceRepository';
+import { addDays } from '@Domain/dates';
+import { type DueOccurrence, listDueOccurrences } from '@Domain/dueOccurrences';
+import {
+  calculateTrend,
+  getTrendWindow,
+  needsEarlierWeeks,
+  type Trend,
+  type TrendWindow,
+} from '@Domain/trend';
+import type { DateRange, DateString, Routine } from '@Types/entities';
+import type { PeriodKind } from '@Types/insights';
+
+const FIRST_PAGE_WEEK_COUNT = 4;
+
+async function loadDueOccurrences(reader: Reader, routine: Routine, range: DateRange) {
+  return listDueOccurrences([routine], await listOccurrences(reader, range, [routine.id]), range);
+}
+
+/** `dueInWindow` covers `trendWindow.range`. Weeks before it are read only when the label needs them. */
+export async function resolveTrend(
+  reader: Reader,
+  routine: Routine,
+  dueInWindow: readonly DueOccurrence[],
+  trendWindow: TrendWindow,
+): Promise<Trend> {
+  let due = dueInWindow;
+  let start = trendWindow.range.start;
+  let weekCount = FIRST_PAGE_WEEK_COUNT;
+  while (start > routine.createdAt && needsEarlierWeeks(due, trendWindow)) {
+    const page = { start: addDays(start, -7 * weekCount), end: addDays(start, -1) };
+    due = [...(await loadDueOccurrences(reader, routine, page)), ...due];
+    start = page.start;
+    weekCount *= 2;
+  }
+  return calculateTrend(due, trendWindow);
+}
+
+export async function loadRoutineTrend(
+  reader: Reader,
+  routine: Routine,
+  periodKind: PeriodKind,
+  today: DateString,
+  periodOffset = 0,
+): Promise<Trend> {
+  const trendWindow = getTrendWindow({ kind: periodKind, offset: periodOffset }, today);
+  const due = await loadDueOccurrences(reader, routine, trendWindow.range);
+  return resolveTrend(reader, routine, due, trendWindow);
+}
