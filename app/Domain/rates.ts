@@ -1,5 +1,5 @@
-import type { RateCounts } from '@Types/insights';
 import type { DateString } from '@Types/entities';
+import type { RateCounts } from '@Types/insights';
 
 import { summarizeCompletion } from './completion';
 import type { DueOccurrence } from './dueOccurrences';

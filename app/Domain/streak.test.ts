@@ -51,7 +51,9 @@ describe('calculateStreak', () => {
 
   it('acceptance check 6: continues over a rested day without counting it', () => {
     const rested = createOccurrence(daily, '2027-03-04', { status: 'rested' });
-    expect(getCurrentStreak(daily, [...createDone(daily, 1, 2, 3, 5), rested], '2027-03-05')).toBe(4);
+    expect(getCurrentStreak(daily, [...createDone(daily, 1, 2, 3, 5), rested], '2027-03-05')).toBe(
+      4,
+    );
   });
 
   it.each(['missed', 'moved', 'unsettled'] as const)('resets on a past %s day', (status) => {

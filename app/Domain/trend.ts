@@ -2,13 +2,7 @@ import type { DateRange, DateString } from '@Types/entities';
 import type { Period, RateCounts, TrendLabel } from '@Types/insights';
 
 import { groupBy } from './arrays';
-import {
-  addDays,
-  countDaysBetween,
-  getEarlierDate,
-  getPeriodRange,
-  isInRange,
-} from './dates';
+import { addDays, countDaysBetween, getEarlierDate, getPeriodRange, isInRange } from './dates';
 import type { DueOccurrence } from './dueOccurrences';
 import { compareRates, countSamples, getRate, isBelowPercent } from './rates';
 
@@ -65,7 +59,10 @@ function listFinishedWeekCounts(
 }
 
 /** True when weeks before those in `due` could still change the label, as after a pause. */
-export function needsEarlierWeeks(due: readonly DueOccurrence[], trendWindow: TrendWindow): boolean {
+export function needsEarlierWeeks(
+  due: readonly DueOccurrence[],
+  trendWindow: TrendWindow,
+): boolean {
   const weeks = listFinishedWeekCounts(due, trendWindow);
   return weeks.length < TAKING_ROOT_WEEK_COUNT && !weeks.some(isBelowTakingRoot);
 }

@@ -53,7 +53,8 @@ export type Adjustment = RemoveWeekdaySuggestion | ReduceRoutineSuggestion | Mov
 
 export type RoutineSuggestion = Adjustment | HighlightSuggestion;
 
-export type Suggestion = RoutineSuggestion | { kind: 'insufficientData'; remainingDayCount: number };
+export type Suggestion =
+  RoutineSuggestion | { kind: 'insufficientData'; remainingDayCount: number };
 
 export interface AppliedSuggestion {
   weekStart: DateString;
