@@ -152,4 +152,30 @@ export const streakCheckpoints = sqliteTable('streak_checkpoints', {
   bestStreak: integer('best_streak'),
 });
 
+/**
+ * One row per live record that has a note or a photo, with its occurrence's routine and date, so
+ * that a journal page is one index range. Triggers maintain it; no code writes to it.
+ */
+export const journalEntries = sqliteTable(
+  'journal_entries',
+  {
+    recordId: text('record_id').primaryKey(),
+    routineId: text('routine_id').notNull(),
+    date: text('date').notNull(),
+    completedAt: text('completed_at').notNull(),
+    hasPhoto: integer('has_photo', { mode: 'boolean' }).notNull(),
+    searchText: text('search_text'),
+  },
+  ({ routineId, date, completedAt, recordId }) => [
+    index('journal_entries_date').on(date, completedAt, recordId),
+    index('journal_entries_routine').on(routineId, date, completedAt, recordId),
+    index('journal_entries_photo')
+      .on(date, completedAt, recordId)
+      .where(sql`has_photo = 1`),
+    index('journal_entries_routine_photo')
+      .on(routineId, date, completedAt, recordId)
+      .where(sql`has_photo = 1`),
+  ],
+);
+
 export const syncedTables = { categories, routines, occurrences, records, events };
