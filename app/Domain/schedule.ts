@@ -1,6 +1,6 @@
 import type { DateString, Routine, Schedule } from '@Types/entities';
 
-import { getWeekday } from './dates';
+import { addDays, getWeekday } from './dates';
 
 export function getScheduleOnDate(routine: Routine, date: DateString): Schedule {
   return routine.previousSchedules.find((schedule) => schedule.endDate >= date) ?? routine;
@@ -16,4 +16,37 @@ export function isScheduledOnDate(routine: Routine, date: DateString): boolean {
   return (
     date >= routine.createdAt && includesWeekday(getScheduleOnDate(routine, date), getWeekday(date))
   );
+}
+
+/** True when the routine is turned off now, or was on any day from `date` on. */
+export function isPausedSince(routine: Routine, date: DateString): boolean {
+  return (
+    !routine.active ||
+    routine.previousSchedules.some(({ active, endDate }) => !active && endDate >= date)
+  );
+}
+
+/** Only the schedule fields, with `weekdays` ascending, distinct, and empty for a daily one. */
+export function normalizeSchedule({ repeatType, weekdays, active }: Schedule): Schedule {
+  const sortedWeekdays = [...new Set(weekdays)].sort((first, second) => first - second);
+  return { repeatType, weekdays: repeatType === 'daily' ? [] : sortedWeekdays, active };
+}
+
+function isSameSchedule(first: Schedule, second: Schedule): boolean {
+  return JSON.stringify(normalizeSchedule(first)) === JSON.stringify(normalizeSchedule(second));
+}
+
+/**
+ * Applies `schedule` from `today` on. Every earlier date keeps its schedule, and a day adds at most
+ * one entry to `previousSchedules`.
+ */
+export function changeSchedule(routine: Routine, schedule: Schedule, today: DateString): Routine {
+  if (isSameSchedule(routine, schedule)) return routine;
+  const yesterday = addDays(today, -1);
+  const previousSchedules = routine.previousSchedules.filter(({ endDate }) => endDate < yesterday);
+  const scheduleYesterday = getScheduleOnDate(routine, yesterday);
+  if (routine.createdAt <= yesterday && !isSameSchedule(scheduleYesterday, schedule)) {
+    previousSchedules.push({ endDate: yesterday, ...normalizeSchedule(scheduleYesterday) });
+  }
+  return { ...routine, ...normalizeSchedule(schedule), previousSchedules };
 }

@@ -1,6 +1,47 @@
+import type { Reader } from '@Database/database';
+import { enqueuePhotoUpload } from '@Database/photoUploadRepository';
+import { saveRows } from '@Database/saveRows';
+import { syncedTables } from '@Database/schema';
+import { getLocalDate } from '@Domain/dates';
 import type { ActionContext } from '@Services/services';
+import { COLLECTIONS, type DateString, type EntityCollections } from '@Types/entities';
 
-/** Fills an empty database with the named seed. */
-export function applySeed(_context: ActionContext, _seedName: string): Promise<void> {
-  return Promise.resolve();
+import { generateDemoSeed } from './demoSeed';
+import { drawPhoto } from './drawPhoto';
+import { generateLargeSeed } from './largeSeed';
+
+const GENERATORS = new Map<string, (today: DateString) => EntityCollections>([
+  ['demo', generateDemoSeed],
+  ['large', generateLargeSeed],
+]);
+
+async function isDatabaseEmpty({ orm }: Reader): Promise<boolean> {
+  for (const table of Object.values(syncedTables)) {
+    const rows = await orm.select({ id: table.id }).from(table).limit(1);
+    if (rows.length > 0) return false;
+  }
+  return true;
+}
+
+/** Fills an empty database with the named seed. A database that has any row is left as it is. */
+export async function applySeed(
+  { database, services }: ActionContext,
+  seedName: string,
+): Promise<void> {
+  const generateSeed = GENERATORS.get(seedName);
+  if (!generateSeed) {
+    throw new Error(`seedName ${seedName} is not one of ${[...GENERATORS.keys()].join(', ')}`);
+  }
+  await database.write(async (transaction) => {
+    if (!(await isDatabaseEmpty(transaction))) return;
+    const rows = generateSeed(getLocalDate(transaction.now));
+    for (const collection of COLLECTIONS) {
+      await saveRows(transaction, collection, rows[collection]);
+    }
+    const photoKeys = rows.records.flatMap(({ photoRemoteKey }) => photoRemoteKey ?? []);
+    for (const [variant, key] of photoKeys.entries()) {
+      await services.photoFiles.write(key, await drawPhoto(variant));
+      await enqueuePhotoUpload(transaction, key);
+    }
+  });
 }

@@ -1,0 +1,157 @@
+import { useRuntime } from '@Contexts/RuntimeProvider';
+import {
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatListProps, type PressableProps, StyleSheet } from 'react-native';
+import DraggableFlatList, {
+  type RenderItemParams,
+  ScaleDecorator,
+} from 'react-native-draggable-flatlist';
+
+/** How long a dropped order outlives a save that leaves `items` in the same order. */
+const RELOAD_TIMEOUT_MS = 1000;
+const LONG_PRESS_DELAY_MS = 300;
+const ACTIVATION_DISTANCE = 10;
+
+/** Spread on the row's `Touchable`. The object keeps its identity between renders. */
+export type DragProps = Pick<
+  PressableProps,
+  'delayLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
+> & { onLongPress: () => void };
+
+export interface ReorderableItem<Item> {
+  item: Item;
+  isDragging: boolean;
+  dragProps: DragProps;
+}
+
+interface ReorderableListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'contentContainerStyle'
+  | 'initialNumToRender'
+> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  /** Space rows with their own padding: the drag does not account for a `gap`. */
+  renderItem: (row: ReorderableItem<Item>) => ReactNode;
+  /** The lowest index that a row can take; 1 keeps a leading section header first. */
+  minIndex?: number;
+  /** Saves the move. Resolving to false restores the previous order. */
+  onMove: (item: Item, reorderedItems: Item[]) => Promise<boolean>;
+}
+
+interface RowProps<Item> extends RenderItemParams<Item> {
+  renderItem: ReorderableListProps<Item>['renderItem'];
+  moveItem: (fromIndex: number, toIndex: number) => void;
+}
+
+interface DroppedOrder {
+  /** The keys of `items`, joined, at the time of the drop. */
+  sourceSignature: string;
+  keys: string[];
+  isSaved: boolean;
+}
+
+function ReorderableRow<Item>(props: RowProps<Item>) {
+  const { item, isActive, drag, getIndex, renderItem, moveItem } = props;
+  const { t } = useTranslation();
+  const dragProps = useMemo<DragProps>(
+    () => ({
+      onLongPress: drag,
+      delayLongPress: LONG_PRESS_DELAY_MS,
+      accessibilityActions: [
+        { name: 'moveUp', label: t('common.moveUp') },
+        { name: 'moveDown', label: t('common.moveDown') },
+      ],
+      onAccessibilityAction({ nativeEvent: { actionName } }) {
+        const index = getIndex();
+        if (index === undefined) return;
+        if (actionName === 'moveUp') moveItem(index, index - 1);
+        if (actionName === 'moveDown') moveItem(index, index + 1);
+      },
+    }),
+    [drag, getIndex, moveItem, t],
+  );
+  return (
+    <ScaleDecorator activeScale={1.03}>
+      {renderItem({ item, isDragging: isActive, dragProps })}
+    </ScaleDecorator>
+  );
+}
+
+/** A list that reorders by long-press drag, or by the move-up and move-down actions. */
+export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
+  const { items, getKey, renderItem, minIndex = 0, onMove, ...listProps } = props;
+  const { haptics } = useRuntime().services;
+  const [droppedOrder, setDroppedOrder] = useState<DroppedOrder | null>(null);
+
+  // Without the dropped order, the row would jump back until the saved order has been reloaded.
+  const sourceSignature = items.map(getKey).join();
+  if (droppedOrder && droppedOrder.sourceSignature !== sourceSignature) setDroppedOrder(null);
+  const visibleItems = droppedOrder
+    ? droppedOrder.keys.flatMap((key) => items.filter((item) => getKey(item) === key))
+    : items;
+
+  useEffect(() => {
+    if (!droppedOrder?.isSaved) return;
+    const timer = setTimeout(() => setDroppedOrder(null), RELOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [droppedOrder]);
+
+  async function saveMove(fromIndex: number, toIndex: number) {
+    const item = visibleItems[fromIndex];
+    if (item === undefined || toIndex === fromIndex) return;
+    const insertAt = (index: number) => {
+      const reorderedItems = visibleItems.filter((other) => other !== item);
+      reorderedItems.splice(Math.max(0, index), 0, item);
+      return reorderedItems;
+    };
+    // The library resets its row offsets only when the order changes, so show the unclamped drop.
+    setDroppedOrder({ sourceSignature, keys: insertAt(toIndex).map(getKey), isSaved: false });
+    const isSaved = await onMove(item, insertAt(Math.max(minIndex, toIndex)));
+    setDroppedOrder((order) => (order && isSaved ? { ...order, isSaved } : null));
+  }
+
+  const saveMoveRef = useRef(saveMove);
+  useLayoutEffect(() => {
+    saveMoveRef.current = saveMove;
+  });
+  const moveItem = useCallback(
+    (fromIndex: number, toIndex: number) => void saveMoveRef.current(fromIndex, toIndex),
+    [],
+  );
+  const renderRow = useCallback(
+    (row: RenderItemParams<Item>) => (
+      <ReorderableRow {...row} renderItem={renderItem} moveItem={moveItem} />
+    ),
+    [renderItem, moveItem],
+  );
+
+  return (
+    <DraggableFlatList
+      data={visibleItems}
+      keyExtractor={getKey}
+      renderItem={renderRow}
+      activationDistance={ACTIVATION_DISTANCE}
+      containerStyle={styles.list}
+      style={styles.list}
+      onDragBegin={() => haptics.play('dragStart')}
+      onDragEnd={({ from, to }) => moveItem(from, to)}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

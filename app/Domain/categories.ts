@@ -1,0 +1,25 @@
+import { type Category, CATEGORY_COLORS, type CategoryColor } from '@Types/entities';
+
+import { sanitizeText } from './sanitizeText';
+
+function normalizeCategoryName(name: string): string {
+  return sanitizeText(name).normalize('NFC').toLowerCase();
+}
+
+/** Ignores case and outer spaces. */
+export function findCategoryByName<Item extends Pick<Category, 'name'>>(
+  categories: readonly Item[],
+  name: string,
+): Item | undefined {
+  const normalizedName = normalizeCategoryName(name);
+  return categories.find((category) => normalizeCategoryName(category.name) === normalizedName);
+}
+
+/** The first of the least used colors. */
+export function selectCategoryColor(categories: readonly Pick<Category, 'color'>[]): CategoryColor {
+  const countUses = (color: CategoryColor) =>
+    categories.filter((category) => category.color === color).length;
+  return CATEGORY_COLORS.reduce((selected, color) =>
+    countUses(color) < countUses(selected) ? color : selected,
+  );
+}

@@ -1,0 +1,31 @@
+import type { InputViolation } from '@Domain/inputSchemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { FieldValues, Resolver } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod/mini';
+
+import { useFormatter } from './useFormatter';
+
+/** A react-hook-form resolver for a schema from `inputSchemas`, with translated messages. */
+export function useFormResolver<Values extends FieldValues>(
+  schema: z.ZodMiniType<Values, Values>,
+): Resolver<Values> {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+
+  function translateViolation(violation: InputViolation): string {
+    switch (violation.rule) {
+      case 'required':
+        return t('common.required');
+      case 'tooLong':
+        return t('common.tooLong', { max: formatNumber(violation.max) });
+      case 'weekdayRequired':
+        return t('routineEditor.weekdayRequired');
+    }
+  }
+
+  return zodResolver(schema, {
+    error: (issue) =>
+      issue.code === 'custom' ? translateViolation(issue.params as InputViolation) : undefined,
+  });
+}
