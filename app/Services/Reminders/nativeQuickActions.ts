@@ -1,0 +1,29 @@
+import { type Action, addListener, initial, setItems } from 'expo-quick-actions';
+import { Platform } from 'react-native';
+
+import { QUICK_ACTION_IDS, type QuickActions } from './reminderServices';
+
+/** The Android resources come from the expo-quick-actions plugin in app.config.ts. */
+const ICONS =
+  Platform.OS === 'ios'
+    ? { newRoutine: 'symbol:repeat', newEvent: 'symbol:calendar.badge.plus' }
+    : { newRoutine: 'shortcut_routine', newEvent: 'shortcut_event' };
+
+export function createNativeQuickActions(): QuickActions {
+  let launchAction = initial;
+  return {
+    setTitles: (titles) =>
+      setItems(QUICK_ACTION_IDS.map((id) => ({ id, title: titles[id], icon: ICONS[id] }))),
+
+    subscribe(listener) {
+      function forwardAction(action: Action | undefined) {
+        const id = QUICK_ACTION_IDS.find((knownId) => knownId === action?.id);
+        if (id) listener(id);
+      }
+      const subscription = addListener(forwardAction);
+      forwardAction(launchAction);
+      launchAction = undefined;
+      return () => subscription.remove();
+    },
+  };
+}
