@@ -10,3 +10,9 @@ declare namespace NodeJS {
     SIMULATION_SEED_COUNT?: string;
   }
 }
+
+declare module '*.png' {
+  /** A Metro asset reference. */
+  const asset: number;
+  export default asset;
+}

@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 
 export const TEXT_VARIANTS = {
   display: { fontSize: 44, lineHeight: 52, weight: '700' },
+  quote: { fontSize: 32, lineHeight: 42, weight: '600' },
   title: { fontSize: 28, lineHeight: 36, weight: '700' },
   heading: { fontSize: 22, lineHeight: 28, weight: '700' },
   section: { fontSize: 18, lineHeight: 24, weight: '600' },

@@ -1,6 +1,7 @@
 import { getSettings, saveSettings } from '@Database/settingsRepository';
 import { selectDeviceLanguage } from '@Locales/i18n';
 import type { ActionContext } from '@Services/services';
+import type { DateString } from '@Types/entities';
 import type { Language, Settings } from '@Types/settings';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -33,4 +34,13 @@ export function updateSettings(
   patch: Partial<Settings>,
 ): Promise<void> {
   return database.write((transaction) => saveSettings(transaction, patch));
+}
+
+/** Hides the quote before the write, so that a full disk cannot leave it blocking the app. */
+export function dismissQuote(
+  context: ActionContext & { settingsStore: SettingsStore },
+  date: DateString,
+): void {
+  context.settingsStore.setState({ lastQuoteDate: date });
+  updateSettings(context, { lastQuoteDate: date }).catch(context.services.reportError);
 }

@@ -2,6 +2,7 @@ import type { Clock, DeviceServices } from '@Services/Device/deviceServices';
 import { nativeLifecycle } from '@Services/Device/nativeLifecycle';
 import { openNativeSqlite } from '@Services/Device/nativeSqlite';
 
+import { version } from '../../package.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { getPreviewOption } from './previewOptions';
 
@@ -22,6 +23,7 @@ export function createBrowserDeviceServices(): DeviceServices {
   return {
     // Each seed has its own database, so trying one does not touch the unseeded data.
     openSqlite: () => openNativeSqlite(seedName ? `taproot-${seedName}.db` : undefined),
+    appVersion: version,
     createUuid: () => crypto.randomUUID(),
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),
     reportError: console.error,
@@ -31,9 +33,10 @@ export function createBrowserDeviceServices(): DeviceServices {
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
     appIcon: {
       closesAppOnChange: false,
+      hasIcon: (theme) => document.body.dataset.appIcon === theme,
       setIcon(theme) {
         document.body.dataset.appIcon = theme;
-        return Promise.resolve();
+        return Promise.resolve(true);
       },
     },
     systemAppearance: {

@@ -46,6 +46,7 @@ export function createFakeDeviceServices(now: string) {
   const sqlite = new TestSqlite();
   const services = {
     openSqlite: jest.fn(() => Promise.resolve(sqlite)),
+    appVersion: '1.2.3',
     createUuid: (): string => randomUUID(),
     getLanguageCodes: jest.fn(() => ['en']),
     /** Logs by default, so that an unexpected error is visible in the test output. */
@@ -57,7 +58,11 @@ export function createFakeDeviceServices(now: string) {
       presentation: 'dialog',
       open: jest.fn((_request: PickerRequest) => Promise.resolve<string | null>(null)),
     },
-    appIcon: { closesAppOnChange: false, setIcon: jest.fn(() => Promise.resolve()) },
+    appIcon: {
+      closesAppOnChange: false,
+      hasIcon: jest.fn(() => false),
+      setIcon: jest.fn(() => Promise.resolve(true)),
+    },
     systemAppearance: { apply: jest.fn() },
   } satisfies DeviceServices;
   return { ...services, sqlite };

@@ -24,8 +24,9 @@ export interface Haptics {
 export interface AppIcon {
   /** True where the system sends the app to the background in order to change the icon. */
   closesAppOnChange: boolean;
-  /** Rejects when the platform refuses the change. */
-  setIcon(theme: ThemeName): Promise<void>;
+  hasIcon(theme: ThemeName): boolean;
+  /** Resolves to false when the platform refuses the change. */
+  setIcon(theme: ThemeName): Promise<boolean>;
 }
 
 export interface SystemAppearance {
@@ -35,6 +36,7 @@ export interface SystemAppearance {
 
 export interface DeviceServices {
   openSqlite(): Promise<SqliteConnection>;
+  appVersion: string;
   createUuid(): string;
   /** ISO 639 codes in the user's order of preference. */
   getLanguageCodes(): string[];

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
@@ -13,6 +14,7 @@ import { nativeSystemAppearance } from './nativeSystemAppearance';
 export function createNativeDeviceServices(): DeviceServices {
   return {
     openSqlite: openNativeSqlite,
+    appVersion: Constants.expoConfig?.version ?? '',
     createUuid: randomUUID,
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     reportError: console.error,
