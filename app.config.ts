@@ -11,6 +11,7 @@ import { version } from './package.json';
 const APPLICATION_ID = 'app.taproot';
 /** Burgundy is the primary icon. */
 const ALTERNATE_ICON_NAMES = ['khaki', 'navy'];
+const BRAND_COLOR = tokens.themes.burgundy.light.accent;
 const STRINGS_BY_LOCALE = { en, es, ja, ko, 'zh-Hans': zh };
 
 function getIconPath(name: string): string {
@@ -65,12 +66,23 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withoutPushEntitlement',
-    [
-      'expo-notifications',
-      { icon: getIconPath('notification'), color: tokens.themes.burgundy.light.accent },
-    ],
+    ['expo-notifications', { icon: getIconPath('notification'), color: BRAND_COLOR }],
     'expo-background-task',
-    ['react-native-permissions', { iosPermissions: [] }],
+    [
+      'expo-quick-actions',
+      {
+        androidIcons: {
+          shortcut_routine: {
+            foregroundImage: getIconPath('shortcut-routine'),
+            backgroundColor: BRAND_COLOR,
+          },
+          shortcut_event: {
+            foregroundImage: getIconPath('shortcut-event'),
+            backgroundColor: BRAND_COLOR,
+          },
+        },
+      },
+    ],
     [
       'expo-image-picker',
       {

@@ -10,6 +10,13 @@ const WHITE = '#FFFFFF';
 const SPLASH_COLOR = '#8A8587';
 /** Keeps the mark inside the safe zone of an Android adaptive icon. */
 const ADAPTIVE_SCALE = 0.46;
+/** Android launcher shortcuts: repeat arrows and a calendar. */
+const SHORTCUT_PATHS = {
+  'shortcut-routine':
+    'M37 49v-1a6 6 0 0 1 6-6h20m-5-5 5 5-5 5M63 51v1a6 6 0 0 1-6 6H37m5 5-5-5 5-5',
+  'shortcut-event': 'M37 40h26v23H37ZM37 47h26M44 36v4M56 36v4',
+};
+const SHORTCUT_STROKE = `fill="none" stroke="${WHITE}" stroke-width="3" stroke-linecap="round" stroke-linejoin="round"`;
 
 function createMarkLayer(markSvg: string, scale: number, color: string): string {
   const size = scale * 100;
@@ -54,6 +61,9 @@ async function generateIcons(): Promise<void> {
   }
   // Android tints the same image for its monochrome icon.
   await writePng('foreground', 1024, createMarkLayer(markSvg, ADAPTIVE_SCALE, WHITE));
+  for (const [name, pathData] of Object.entries(SHORTCUT_PATHS)) {
+    await writePng(name, 432, `<path d="${pathData}" ${SHORTCUT_STROKE}/>`);
+  }
   await writePng('notification', 96, createMarkLayer(markSvg, 1, WHITE));
   await writePng('splash', 512, createMarkLayer(markSvg, 1, SPLASH_COLOR));
 }

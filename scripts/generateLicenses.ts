@@ -5,7 +5,7 @@ import path from 'node:path';
 import manifest from '../package.json';
 
 const OUTPUT_PATH = 'app/Constants/licenses.json';
-const COPYRIGHT_LINE = /^\s*Copyright (\(c\)|©|\d{4}).*$/gim;
+const COPYRIGHT_LINE = /^[#\s]*Copyright (\(c\)|©|\d{4}).*$/gim;
 
 /** One package per license whose file holds that license's plain text. */
 const LICENSE_TEXT_PATHS = {
@@ -23,7 +23,11 @@ function readPackageNotice(name: string) {
   const copyrightLines = readdirSync(path.join('node_modules', name))
     .filter((fileName) => /^licen[cs]e/i.test(fileName))
     .flatMap((fileName) => readModuleFile(`${name}/${fileName}`).match(COPYRIGHT_LINE) ?? []);
-  return { name, license, copyright: copyrightLines.map((line) => line.trim()).join('\n') };
+  return {
+    name,
+    license,
+    copyright: copyrightLines.map((line) => line.replace('#', '').trim()).join('\n'),
+  };
 }
 
 /** Joins the hard-wrapped lines of each paragraph, so the text wraps to the screen. */

@@ -2,7 +2,7 @@ import { RADIUS, SPACING } from '@Constants/theme';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
 import { usePhoto } from '@Hooks/usePhoto';
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -53,8 +53,12 @@ export function PhotoPlaceholder({ status }: { status: 'waitingForUpload' | 'una
   );
 }
 
-/** A stored photo cropped to its frame, or a placeholder when its file is missing. */
-export function Photo({ photoKey, style }: PhotoProps) {
+/** A stored photo, or a placeholder when its file is missing. */
+export function Photo({
+  photoKey,
+  style,
+  ...imageProps
+}: PhotoProps & Pick<ImageProps, 'contentFit' | 'onLoad'>) {
   const styles = useStyles();
   const photo = usePhoto(photoKey);
   return (
@@ -68,6 +72,7 @@ export function Photo({ photoKey, style }: PhotoProps) {
           cachePolicy="memory"
           transition={150}
           style={StyleSheet.absoluteFill}
+          {...imageProps}
         />
       ) : (
         photo.status !== 'loading' && <PhotoPlaceholder status={photo.status} />

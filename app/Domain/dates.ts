@@ -1,4 +1,5 @@
 import type { DateRange, DateString, TimeString } from '@Types/entities';
+import type { PeriodKind } from '@Types/insights';
 import moment from 'moment';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
@@ -9,8 +10,6 @@ const EPOCH_WEEKDAY = 4;
 
 /** Weekday numbers in display order: weeks start on Monday in every language. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0] as const;
-
-export type PeriodKind = 'week' | 'month' | 'quarter';
 
 function parseTwoDigits(text: string, index: number): number {
   return (text.charCodeAt(index) - DIGIT_ZERO) * 10 + text.charCodeAt(index + 1) - DIGIT_ZERO;

@@ -1,14 +1,15 @@
-import { MAX_LENGTH } from '@Constants/limits';
 import type { Transaction } from '@Database/database';
 import { findOccurrence } from '@Database/occurrenceRepository';
 import { enqueuePhotoUpload } from '@Database/photoUploadRepository';
 import { listRecords } from '@Database/recordRepository';
 import { saveRows } from '@Database/saveRows';
+import { noteSchema } from '@Domain/inputSchemas';
 import { getOccurrenceId } from '@Domain/occurrenceId';
-import { measureLength } from '@Domain/text';
 import type { ActionContext } from '@Services/services';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import type { RecordTarget } from '@Types/photos';
+
+import { createUnsettledDraft } from './occurrenceActions';
 
 /** An omitted field keeps its stored value, and null removes it. */
 export interface RecordChanges {
@@ -18,28 +19,9 @@ export interface RecordChanges {
 
 /** A note on a blank day needs an occurrence row, which must not override another device's answer. */
 async function createOccurrenceIfMissing(transaction: Transaction, key: OccurrenceKey) {
-  const id = getOccurrenceId(key);
-  if (await findOccurrence(transaction, id)) return;
-  const { routineId, date, isMakeup, originalDate } = key;
-  await saveRows(
-    transaction,
-    'occurrences',
-    [
-      {
-        id,
-        routineId,
-        date,
-        isMakeup,
-        originalDate,
-        status: 'unsettled',
-        resolution: null,
-        movedToDate: null,
-        promptedAt: null,
-        deleted: false,
-      },
-    ],
-    { yieldsToOtherDevices: true },
-  );
+  const draft = createUnsettledDraft(key);
+  if (await findOccurrence(transaction, draft.id)) return;
+  await saveRows(transaction, 'occurrences', [draft], { yieldsToOtherDevices: true });
 }
 
 async function writeRecord(
@@ -66,14 +48,6 @@ async function writeRecord(
   if (patch.photoRemoteKey) await enqueuePhotoUpload(transaction, patch.photoRemoteKey);
 }
 
-function parseNote(note: string | null): string | null {
-  const length = measureLength(note ?? '');
-  if (length > MAX_LENGTH.note) {
-    throw new Error(`note length ${length} exceeds the limit ${MAX_LENGTH.note}`);
-  }
-  return length === 0 ? null : (note ?? '').trim();
-}
-
 async function storePhoto({ services }: ActionContext, bytes: Uint8Array): Promise<string> {
   const key = services.createUuid();
   await services.photoFiles.write(key, bytes);
@@ -88,7 +62,7 @@ export async function saveRecord(
 ): Promise<void> {
   // The file is written first, so a stored key always has its file.
   const patch = {
-    ...(note !== undefined && { note: parseNote(note) }),
+    ...(note !== undefined && { note: noteSchema.parse(note ?? '') || null }),
     ...(photoBytes !== undefined && {
       photoRemoteKey: photoBytes && (await storePhoto(context, photoBytes)),
     }),

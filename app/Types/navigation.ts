@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DateString } from './entities';
+import type { Period } from './insights';
 
 export type TabParamList = {
   Today: undefined;
@@ -18,7 +19,7 @@ export type RootStackParamList = {
   CategoryManager: undefined;
   RoutinesAndEvents: undefined;
   DayDetail: { date: DateString };
-  RoutineDetail: { routineId: string };
+  RoutineDetail: { routineId: string; trendPeriod?: Period };
   PhotoViewer: { photoKey: string; title?: string; caption?: string };
   Account: undefined;
   Backup: undefined;

@@ -1,24 +1,23 @@
-import { MAX_LENGTH } from '@Constants/limits';
 import { useRuntime } from '@Contexts/RuntimeProvider';
-import { measureLength } from '@Domain/text';
+import { noteSchema } from '@Domain/inputSchemas';
 import { useActionRunner } from '@Hooks/useActionRunner';
-import { useFormatter } from '@Hooks/useFormatter';
+import { useFormResolver } from '@Hooks/useFormResolver';
 import type { CapturedPhoto, PhotoSource } from '@Services/Photos/photoServices';
 import { pickPhoto } from '@Store/photoActions';
 import { saveRecord } from '@Store/recordActions';
 import type { Runtime } from '@Store/runtime';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import { useState } from 'react';
-import { type ResolverResult, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod/mini';
+
+const noteFormSchema = z.object({ note: noteSchema });
 
 /** `stored` is the record's current photo, which a save leaves as it is. */
 export type PhotoDraft =
   { kind: 'stored'; key: string } | { kind: 'captured'; photo: CapturedPhoto } | null;
 
 export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord | null) {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const { services } = useRuntime();
   const { runAction, isRunning } = useActionRunner();
   // Fixed at opening, so a note begun before midnight is saved to that day.
@@ -34,21 +33,10 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
   );
   const [photo, setPhoto] = useState(initialPhoto);
   const [photoFailure, setPhotoFailure] = useState<'denied' | 'failed' | null>(null);
-  const form = useForm<{ note: string }>({
+  const form = useForm({
     mode: 'onChange',
     defaultValues: { note: record?.note ?? '' },
-    resolver: (values): ResolverResult<{ note: string }> =>
-      measureLength(values.note) > MAX_LENGTH.note
-        ? {
-            values: {},
-            errors: {
-              note: {
-                type: 'tooLong',
-                message: t('common.tooLong', { max: formatNumber(MAX_LENGTH.note) }),
-              },
-            },
-          }
-        : { values, errors: {} },
+    resolver: useFormResolver(noteFormSchema),
   });
   const isNoteChanged = form.formState.isDirty;
   const isPhotoChanged = photo !== initialPhoto;
