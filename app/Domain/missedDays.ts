@@ -3,6 +3,7 @@ import type { DateRange, DateString, Occurrence, OccurrenceKey, Routine } from '
 import { compareStrings } from './arrays';
 import { addDays, isInRange } from './dates';
 import { type DueOccurrence, listDueOccurrences } from './dueOccurrences';
+import { isPausedSince } from './schedule';
 
 const PROMPT_DAY_COUNT = 7;
 const MAX_MOVE_DAY_COUNT = 7;
@@ -29,13 +30,6 @@ export function canMoveOccurrence(
   return !occurrence.isMakeup && !hasMakeup && isInRange(occurrence.date, getPromptRange(today));
 }
 
-function wasDeactivatedAfter(routine: Routine, date: DateString): boolean {
-  return (
-    !routine.active ||
-    routine.previousSchedules.some(({ active, endDate }) => !active && endDate >= date)
-  );
-}
-
 /**
  * Unsettled occurrences in the prompt range, prompted or not: most recent first, then in the order
  * of `routines`. Deactivating a routine drops its earlier ones, also after it is active again.
@@ -48,7 +42,7 @@ export function listUnsettledOccurrences(
   return routines
     .flatMap((routine) =>
       listDueOccurrences([routine], occurrences, getPromptRange(today)).filter(
-        ({ status, date }) => status === 'unsettled' && !wasDeactivatedAfter(routine, date),
+        ({ status, date }) => status === 'unsettled' && !isPausedSince(routine, date),
       ),
     )
     .sort((first, second) => compareStrings(second.date, first.date));
