@@ -3,7 +3,12 @@ import { deleteExpiredRefreshTokens } from '../auth/queries.js';
 import { runTransaction, type QueryExecutor } from '../database/connection.js';
 import type { Dependencies } from '../dependencies.js';
 import { DAY_MS } from '../time.js';
-import { deleteUnreferencedPhotos, listUserIdsToPurge, replaceRowsWithMarkers } from './queries.js';
+import {
+  deleteUnreferencedPhotos,
+  disableNestedLoops,
+  listUserIdsToPurge,
+  replaceRowsWithMarkers,
+} from './queries.js';
 
 export const RETENTION_MS = 30 * DAY_MS;
 
@@ -29,6 +34,7 @@ async function purgeAccount(
 ) {
   const account = await lockAccount(transaction, userId);
   if (!account) return { rowCount: 0, photoCount: 0 };
+  await disableNestedLoops(transaction);
 
   const serverUpdatedAtMs = calculateNextServerUpdatedAtMs(account, nowMs);
   // Each generation exposes the next: routines, then occurrences, then records.
