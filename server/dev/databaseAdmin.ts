@@ -23,7 +23,7 @@ async function runAdminStatement(databaseUrl: string, statement: string): Promis
   await runWithClient(maintenanceUrl, (client) => client.query(statement));
 }
 
-async function createDatabase(databaseUrl: string): Promise<void> {
+export async function createDatabase(databaseUrl: string): Promise<void> {
   try {
     await runAdminStatement(databaseUrl, `create database ${getQuotedDatabaseName(databaseUrl)}`);
   } catch (error) {
