@@ -1,5 +1,5 @@
 import type { DateRange, DateString } from '@Types/entities';
-import type { Period, RateCounts, TrendLabel } from '@Types/insights';
+import { type Period, type RateCounts, TREND_LABELS, type TrendLabel } from '@Types/insights';
 
 import { groupBy } from './arrays';
 import { addDays, countDaysBetween, getEarlierDate, getPeriodRange, isInRange } from './dates';
@@ -101,4 +101,12 @@ export function calculateTrend(due: readonly DueOccurrence[], trendWindow: Trend
     previousRate: getRate(previous),
     hasSufficientSamples,
   };
+}
+
+/** Best established first: by label, then by descending rate. */
+export function compareTrends(first: Trend, second: Trend): number {
+  return (
+    TREND_LABELS.indexOf(first.label) - TREND_LABELS.indexOf(second.label) ||
+    (second.rate ?? -1) - (first.rate ?? -1)
+  );
 }

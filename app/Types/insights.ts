@@ -16,7 +16,9 @@ export interface RateCounts {
   sampleCount: number;
 }
 
-export type TrendLabel = 'takingRoot' | 'steady' | 'slipping';
+export const TREND_LABELS = ['takingRoot', 'steady', 'slipping'] as const;
+
+export type TrendLabel = (typeof TREND_LABELS)[number];
 
 interface RemoveWeekdaySuggestion {
   kind: 'removeWeekday';
@@ -60,6 +62,6 @@ export interface AppliedSuggestion {
   weekStart: DateString;
   adjustment: Adjustment;
   previousSchedule: Schedule;
-  /** Pending makeups that turning the routine off deleted; undo restores them. */
-  deletedMakeupIds: string[];
+  /** Turning the routine off deletes these, and undo restores them. */
+  pendingMakeupIds: string[];
 }

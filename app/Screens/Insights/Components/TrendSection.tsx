@@ -1,0 +1,70 @@
+import { Column, Row } from '@Components/Layout';
+import { ListGroup } from '@Components/ListRow';
+import { RoutineIcon } from '@Components/RoutineIcon';
+import { SectionHeader } from '@Components/SectionHeader';
+import { Text } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import { TrendBadge } from '@Components/TrendBadge';
+import { SPACING } from '@Constants/theme';
+import { useTrendLabels } from '@Hooks/useTrendLabels';
+import { useNavigation } from '@react-navigation/native';
+import type { RoutineTrend } from '@Store/insightQueries';
+import type { Period } from '@Types/insights';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+/** Below this width, divided by the font scale, the badge moves under the name. */
+const MIN_INLINE_BADGE_WIDTH = 350;
+
+function TrendRow({ routine, trend, period }: RoutineTrend & { period: Period }) {
+  const navigation = useNavigation();
+  const { getRatesLabel } = useTrendLabels();
+  const { width, fontScale } = useWindowDimensions();
+  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const badge = <TrendBadge label={trend.label} />;
+  return (
+    <Touchable
+      style={styles.row}
+      onPress={() =>
+        navigation.navigate('RoutineDetail', { routineId: routine.id, trendPeriod: period })
+      }
+    >
+      <RoutineIcon routine={routine} />
+      <Column flex={1}>
+        <Text variant="row" numberOfLines={2}>
+          {routine.name}
+        </Text>
+        <Text variant="caption" isMuted>
+          {getRatesLabel(trend)}
+        </Text>
+        {!isBadgeInline && <Row style={styles.stackedBadge}>{badge}</Row>}
+      </Column>
+      {isBadgeInline && badge}
+    </Touchable>
+  );
+}
+
+export function TrendSection({ period, trends }: { period: Period; trends: RoutineTrend[] }) {
+  const { t } = useTranslation();
+  const { getComparisonLabel } = useTrendLabels();
+  return (
+    <>
+      <SectionHeader title={t('insights.trends.title')} detail={getComparisonLabel(period)} />
+      <ListGroup>
+        {trends.map((item) => (
+          <TrendRow key={item.routine.id} period={period} {...item} />
+        ))}
+        {trends.length === 0 && (
+          <Text isMuted style={styles.row}>
+            {t('insights.trends.empty')}
+          </Text>
+        )}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  stackedBadge: { paddingTop: SPACING.xs },
+});
