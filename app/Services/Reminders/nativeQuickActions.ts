@@ -1,3 +1,4 @@
+import { getAppIcon } from '@bsky.app/expo-dynamic-app-icon';
 import { type Action, addListener, initial, setItems } from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
@@ -9,11 +10,18 @@ const ICONS =
     ? { newRoutine: 'symbol:repeat', newEvent: 'symbol:calendar.badge.plus' }
     : { newRoutine: 'shortcut_routine', newEvent: 'shortcut_event' };
 
+/** On Android a shortcut starts MainActivity, which is disabled while an alternate icon is set. */
+function canShortcutsLaunchApp(): boolean {
+  return Platform.OS !== 'android' || getAppIcon() === 'DEFAULT';
+}
+
 export function createNativeQuickActions(): QuickActions {
   let launchAction = initial;
   return {
-    setTitles: (titles) =>
-      setItems(QUICK_ACTION_IDS.map((id) => ({ id, title: titles[id], icon: ICONS[id] }))),
+    async setTitles(titles) {
+      const ids = canShortcutsLaunchApp() ? QUICK_ACTION_IDS : [];
+      await setItems(ids.map((id) => ({ id, title: titles[id], icon: ICONS[id] })));
+    },
 
     subscribe(listener) {
       function forwardAction(action: Action | undefined) {
