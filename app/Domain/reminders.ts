@@ -7,14 +7,14 @@ import { type DueOccurrence, listDueOccurrences } from './dueOccurrences';
 import { getReminderId, getSnoozeId } from './reminderId';
 
 export const SNOOZE_MINUTES = 10;
+export const MINUTES_PER_DAY = 1440;
+export const UNTIMED_EVENT_REMINDER_TIME = '09:00';
 
 const PLANNED_DAY_COUNT = 14;
 const DAYS_PER_WEEK = 7;
-const MINUTES_PER_DAY = 1440;
 const MINUTE_MS = 60_000;
-const UNTIMED_EVENT_REMINDER_TIME = '09:00';
 
-export interface ReminderRows {
+interface ReminderRows {
   routines: readonly Routine[];
   occurrences: readonly Occurrence[];
   events: readonly CalendarEvent[];

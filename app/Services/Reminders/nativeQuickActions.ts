@@ -1,7 +1,7 @@
-import { getAppIcon } from '@bsky.app/expo-dynamic-app-icon';
 import { type Action, addListener, initial, setItems } from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
+import { nativeAppIcon } from '../Device/nativeAppIcon';
 import { QUICK_ACTION_IDS, type QuickActions } from './reminderServices';
 
 /** The Android resources come from the expo-quick-actions plugin in app.config.ts. */
@@ -12,7 +12,7 @@ const ICONS =
 
 /** On Android a shortcut starts MainActivity, which is disabled while an alternate icon is set. */
 function canShortcutsLaunchApp(): boolean {
-  return Platform.OS !== 'android' || getAppIcon() === 'DEFAULT';
+  return Platform.OS !== 'android' || nativeAppIcon.hasIcon('burgundy');
 }
 
 export function createNativeQuickActions(): QuickActions {

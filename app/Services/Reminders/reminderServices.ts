@@ -2,7 +2,7 @@ import type { Timestamp } from '@Types/entities';
 import type { ReminderPermission, ReminderSource } from '@Types/reminders';
 
 export type ReminderAction = 'done' | 'snooze';
-export type ReminderCategory = ReminderSource['sourceType'];
+type ReminderCategory = ReminderSource['sourceType'];
 
 /** The buttons of each category of notification. */
 export const CATEGORY_ACTIONS: Record<ReminderCategory, readonly ReminderAction[]> = {

@@ -53,8 +53,9 @@ export async function applyReminderPlan(core: CoreRuntime, store: ReminderStore)
     const source = parseReminderId(id);
     return source ? !isSourcePending(source, rows) : id === RENEWAL_NOTIFICATION_ID;
   });
+  const allowedRequests = isDeliveryAllowed(store.getState().permission) ? requests : [];
   await scheduler.dismiss(obsoleteDueIds).catch(services.reportError);
-  await scheduler.schedule(isDeliveryAllowed(store.getState().permission) ? requests : []);
+  await scheduler.schedule(allowedRequests).catch(services.reportError);
 
   // Deleted rather than skipped, so that undoing a completion does not restore its snooze.
   const obsoleteSnoozeIds = rows.snoozes
