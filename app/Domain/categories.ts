@@ -15,6 +15,16 @@ export function findCategoryByName<Item extends Pick<Category, 'name'>>(
   return categories.find((category) => normalizeCategoryName(category.name) === normalizedName);
 }
 
+/** True when a category other than `categoryId` has `name`. */
+export function isCategoryNameTaken(
+  categories: readonly Category[],
+  name: string,
+  categoryId: string,
+): boolean {
+  const otherCategories = categories.filter(({ id }) => id !== categoryId);
+  return findCategoryByName(otherCategories, name) !== undefined;
+}
+
 /** The first of the least used colors. */
 export function selectCategoryColor(categories: readonly Pick<Category, 'color'>[]): CategoryColor {
   const countUses = (color: CategoryColor) =>

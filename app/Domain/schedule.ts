@@ -26,10 +26,13 @@ export function isPausedSince(routine: Routine, date: DateString): boolean {
   );
 }
 
+function sortWeekdays(weekdays: readonly number[]): number[] {
+  return [...new Set(weekdays)].sort((first, second) => first - second);
+}
+
 /** Only the schedule fields, with `weekdays` ascending, distinct, and empty for a daily one. */
 export function normalizeSchedule({ repeatType, weekdays, active }: Schedule): Schedule {
-  const sortedWeekdays = [...new Set(weekdays)].sort((first, second) => first - second);
-  return { repeatType, weekdays: repeatType === 'daily' ? [] : sortedWeekdays, active };
+  return { repeatType, weekdays: repeatType === 'daily' ? [] : sortWeekdays(weekdays), active };
 }
 
 function isSameSchedule(first: Schedule, second: Schedule): boolean {
@@ -49,4 +52,11 @@ export function changeSchedule(routine: Routine, schedule: Schedule, today: Date
     previousSchedules.push({ endDate: yesterday, ...normalizeSchedule(scheduleYesterday) });
   }
   return { ...routine, ...normalizeSchedule(schedule), previousSchedules };
+}
+
+/** `weekdays` with `weekday` added or removed, ascending. */
+export function toggleWeekday(weekdays: readonly number[], weekday: number): number[] {
+  return weekdays.includes(weekday)
+    ? weekdays.filter((other) => other !== weekday)
+    : sortWeekdays([...weekdays, weekday]);
 }

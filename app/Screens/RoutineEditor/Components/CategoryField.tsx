@@ -1,0 +1,57 @@
+import { CategorySheet } from '@Components/CategorySheet/CategorySheet';
+import { Chip } from '@Components/Chip';
+import { FormSection } from '@Components/FormSection';
+import { IconButton } from '@Components/IconButton';
+import { Row } from '@Components/Layout';
+import { QueryFallback } from '@Components/QueryFallback';
+import { RADIUS } from '@Constants/theme';
+import type { RoutineInput } from '@Domain/inputSchemas';
+import { useDatabaseQuery } from '@Hooks/useDatabaseQuery';
+import { routineCatalogQuery } from '@Store/routineQueries';
+import { useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+/** Pressing the selected category again leaves the routine uncategorized. */
+export function CategoryField({ control }: { control: Control<RoutineInput> }) {
+  const { t } = useTranslation();
+  const [isAdding, setIsAdding] = useState(false);
+  const { field } = useController({ control, name: 'categoryId' });
+  const query = useDatabaseQuery(routineCatalogQuery, undefined);
+  if (!query.isSuccess) return <QueryFallback query={query} />;
+
+  const { categories } = query.data;
+  const addButtonProps = {
+    icon: 'add',
+    label: t('categories.new'),
+    onPress: () => setIsAdding(true),
+  } as const;
+  return (
+    <FormSection title={t('routineEditor.category')}>
+      <Row gap="sm" isWrapping>
+        {categories.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={name}
+            tint={color}
+            isSelected={id === field.value}
+            onPress={() => field.onChange(id === field.value ? null : id)}
+          />
+        ))}
+        {categories.length === 0 ? (
+          <Chip {...addButtonProps} />
+        ) : (
+          <IconButton {...addButtonProps} style={{ borderRadius: RADIUS.pill }} />
+        )}
+      </Row>
+      {isAdding && (
+        <CategorySheet
+          categories={categories}
+          onAdded={field.onChange}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+    </FormSection>
+  );
+}
