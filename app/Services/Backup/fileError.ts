@@ -1,0 +1,42 @@
+export interface CellLocation {
+  entryName: string;
+  /** Starts at 1 and counts the header and empty rows, as a spreadsheet does. */
+  rowNumber: number;
+}
+
+/** Why a file is refused. Each code has a message that shows the other fields. */
+export type FileProblem =
+  | { code: 'unknownKind' | 'truncated' | 'unsupportedZip' | 'newerVersion' }
+  | { code: 'damagedEntry' | 'duplicateEntry' | 'notUtf8'; entryName: string }
+  | { code: 'tooLarge'; subject: SizeLimit }
+  | { code: 'invalidBackup'; path: string }
+  | { code: 'missingColumn'; entryName: string; column: string }
+  | ({ code: 'malformedRow' } & CellLocation)
+  | ({ code: CellProblemCode; value: string } & CellLocation);
+
+export type CellProblemCode = 'invalidValue' | 'invalidDate' | 'ambiguousDate' | 'duplicateValue';
+
+export const MEGABYTE = 1_000_000;
+
+/** Uncompressed sizes, except `archive`. */
+export const MAX_BYTES = {
+  archive: 16_000 * MEGABYTE,
+  backupJson: 128 * MEGABYTE,
+  photo: 10 * MEGABYTE,
+  loopCsv: 10 * MEGABYTE,
+} as const;
+
+export type SizeLimit = keyof typeof MAX_BYTES;
+
+export class FileError extends Error {
+  readonly problem: FileProblem;
+
+  constructor(problem: FileProblem, options?: ErrorOptions) {
+    super(`File refused: ${JSON.stringify(problem)}`, options);
+    this.problem = problem;
+  }
+}
+
+export function assertWithinLimit(subject: SizeLimit, byteCount: number): void {
+  if (byteCount > MAX_BYTES[subject]) throw new FileError({ code: 'tooLarge', subject });
+}

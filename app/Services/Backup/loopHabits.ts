@@ -1,0 +1,89 @@
+import { type Cell, createCellError, type CsvRow, parseCsvTable } from './csvTable';
+
+export const LOOP_HABITS_NAME = 'Habits.csv';
+
+const NUMERATOR_COLUMNS = ['FrequencyNumerator', 'NumRepetitions'];
+const DENOMINATOR_COLUMNS = ['FrequencyDenominator', 'Interval'];
+
+export interface LoopHabit {
+  position: number;
+  name: string;
+  /** Empty when the habit has none. */
+  categoryName: string;
+  /** `repetitionCount` times in `dayCount` days. */
+  frequency: { repetitionCount: number; dayCount: number };
+  /** Null before Loop 2.3.1, which has no Type column. */
+  type: 'YES_NO' | 'NUMERICAL' | null;
+  unit: string;
+  dailyTarget: { isMaximum: boolean; amount: number } | null;
+  isArchived: boolean;
+}
+
+/** A spreadsheet rewrites `true` and `false` in its own language. */
+const TRUE_WORDS = ['TRUE', '1', 'VERDADERO', 'WAHR', 'VRAI'];
+const FALSE_WORDS = ['FALSE', '0', 'FALSO', 'FALSCH', 'FAUX'];
+
+/** Null for an empty cell. */
+function parseKeyword<Keyword extends string>(cell: Cell, keywords: Keyword[]): Keyword | null {
+  if (cell.value === '') return null;
+  const keyword = keywords.find((candidate) => candidate === cell.value.toUpperCase());
+  if (!keyword) throw createCellError('invalidValue', cell);
+  return keyword;
+}
+
+function parsePositiveInteger(cell: Cell): number {
+  if (!/^0*[1-9]\d{0,5}$/.test(cell.value)) throw createCellError('invalidValue', cell);
+  return Number(cell.value);
+}
+
+/** Accepts a decimal comma, except where the separator could also group thousands. */
+function parseDecimal(cell: Cell, delimiter: string): number {
+  const groupedPattern = delimiter === ',' ? /^[1-9]\d{0,2},\d{3}$/ : /^[1-9]\d{0,2}[.,]\d{3}$/;
+  if (!/^\d+([.,]\d+)?(E\+?\d+)?$/i.test(cell.value) || groupedPattern.test(cell.value)) {
+    throw createCellError('invalidValue', cell);
+  }
+  return Number(cell.value.replace(',', '.'));
+}
+
+function parseDailyTarget(getCell: CsvRow, delimiter: string) {
+  const amountCell = getCell('Target Value');
+  if (amountCell.value === '') return null;
+  const amount = parseDecimal(amountCell, delimiter);
+  const isMaximum = parseKeyword(getCell('Target Type'), ['AT_LEAST', 'AT_MOST']) === 'AT_MOST';
+  return isMaximum || amount > 0 ? { isMaximum, amount } : null;
+}
+
+function parseHabit(getCell: CsvRow, delimiter: string): LoopHabit {
+  const nameCell = getCell('Name');
+  if (nameCell.value === '') throw createCellError('invalidValue', nameCell);
+  const type = parseKeyword(getCell('Type'), ['YES_NO', 'NUMERICAL']);
+  const dayCount = parsePositiveInteger(getCell(...DENOMINATOR_COLUMNS));
+  const archivedWord = parseKeyword(getCell('Archived?'), [...TRUE_WORDS, ...FALSE_WORDS]);
+  return {
+    position: parsePositiveInteger(getCell('Position')),
+    name: nameCell.value,
+    categoryName: getCell('Category').value,
+    frequency: { repetitionCount: parsePositiveInteger(getCell(...NUMERATOR_COLUMNS)), dayCount },
+    type,
+    unit: getCell('Unit').value,
+    dailyTarget:
+      type === 'NUMERICAL' && dayCount === 1 ? parseDailyTarget(getCell, delimiter) : null,
+    isArchived: archivedWord !== null && TRUE_WORDS.includes(archivedWord),
+  };
+}
+
+/** The habits of `Habits.csv`, by position. */
+export function parseLoopHabits(bytes: Uint8Array): LoopHabit[] {
+  const { rows, delimiter } = parseCsvTable(bytes, LOOP_HABITS_NAME, {
+    requiredColumns: [['Position'], ['Name'], NUMERATOR_COLUMNS, DENOMINATOR_COLUMNS],
+  });
+  const habitsByPosition = new Map<number, LoopHabit>();
+  for (const getCell of rows) {
+    const habit = parseHabit(getCell, delimiter);
+    if (habitsByPosition.has(habit.position)) {
+      throw createCellError('duplicateValue', getCell('Position'));
+    }
+    habitsByPosition.set(habit.position, habit);
+  }
+  return [...habitsByPosition.values()].sort((first, second) => first.position - second.position);
+}

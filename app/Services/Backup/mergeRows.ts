@@ -1,0 +1,138 @@
+import type { Reader, Transaction } from '@Database/database';
+import { deleteObsoleteMakeups } from '@Database/makeupRepository';
+import { getStoredRowsById, type StoredRow, upsertStoredRows } from '@Database/storedRows';
+import { splitIntoChunks } from '@Domain/arrays';
+import { getOccurrenceId } from '@Domain/occurrenceId';
+import {
+  type Collection,
+  COLLECTIONS,
+  type EntityByCollection,
+  type EntityCollections,
+  type Occurrence,
+  type SyncedEntity,
+} from '@Types/entities';
+
+import { reportProgress, type Task } from './task';
+
+const ROWS_PER_STEP = 1000;
+
+export const MERGE_OUTCOMES = ['added', 'undeleted', 'updated', 'kept'] as const;
+
+export type MergeOutcome = (typeof MERGE_OUTCOMES)[number];
+export type OutcomeCounts = Record<MergeOutcome, number>;
+
+interface MergeResult {
+  counts: Record<Collection, OutcomeCounts>;
+  /** The photo key of each merged record, and what happens to that record. */
+  outcomeByPhotoKey: Map<string, MergeOutcome>;
+}
+
+type Entity = EntityByCollection[Collection];
+type ChunkWriter = (collection: Collection, rows: StoredRow<Collection>[]) => Promise<void>;
+
+export function createOutcomeCounts(): OutcomeCounts {
+  return { added: 0, undeleted: 0, updated: 0, kept: 0 };
+}
+
+function getParentId(row: Entity): string | null {
+  if ('routineId' in row) return row.routineId;
+  return 'occurrenceId' in row ? row.occurrenceId : null;
+}
+
+/**
+ * A row keeps the `updatedAt` from the file, so it loses to a newer edit on any device. Over a
+ * tombstone it takes the smallest value that wins, and so still loses to every later edit.
+ */
+function resolveRow<Row extends SyncedEntity>(
+  row: Row,
+  stored: Row | undefined,
+  isParentRestored: boolean,
+): { outcome: MergeOutcome; merged: Row } {
+  if (!stored) return { outcome: 'added', merged: row };
+  if (stored.deleted) {
+    const updatedAtMs = Math.max(Date.parse(row.updatedAt), Date.parse(stored.updatedAt) + 1);
+    const updatedAt = new Date(updatedAtMs).toISOString();
+    return { outcome: 'undeleted', merged: { ...row, updatedAt } };
+  }
+  const merged = row.updatedAt > stored.updatedAt ? row : stored;
+  // A deleted routine's children stay live here, while the server may have purged them already.
+  if (isParentRestored) return { outcome: 'undeleted', merged };
+  return { outcome: merged === row ? 'updated' : 'kept', merged };
+}
+
+/** False for bookkeeping that a user would not count: an unanswered day, an empty record. */
+function isCounted(row: Entity, outcome: MergeOutcome): boolean {
+  if ('status' in row) return row.status !== 'unsettled' || row.isMakeup || outcome === 'updated';
+  if ('occurrenceId' in row) return row.note !== null || row.photoRemoteKey !== null;
+  return true;
+}
+
+/** Drops a pending makeup whose moved original has since been given another status here. */
+async function omitObsoleteMakeups(reader: Reader, rows: Occurrence[]): Promise<Occurrence[]> {
+  const movedRows = rows.filter(({ status }) => status === 'moved');
+  const movedIds = movedRows.map(({ id }) => id);
+  const storedRows = await getStoredRowsById(reader, 'occurrences', movedIds);
+  const obsoleteIds = new Set(
+    movedRows
+      .filter((row) => resolveRow(row, storedRows.get(row.id), false).merged.status !== 'moved')
+      .map((row) => getOccurrenceId({ ...row, isMakeup: true })),
+  );
+  return rows.filter(({ id, status }) => status !== 'unsettled' || !obsoleteIds.has(id));
+}
+
+async function mergeRows(
+  reader: Reader,
+  fileRows: EntityCollections,
+  task: Task,
+  writeChunk?: ChunkWriter,
+): Promise<MergeResult> {
+  const occurrences = await omitObsoleteMakeups(reader, fileRows.occurrences);
+  const rows = { ...fileRows, occurrences };
+  const countEntries = COLLECTIONS.map((collection) => [collection, createOutcomeCounts()]);
+  const counts = Object.fromEntries(countEntries) as MergeResult['counts'];
+  const outcomeByPhotoKey = new Map<string, MergeOutcome>();
+  const restoredIds = new Set<string | null>();
+  const totalRowCount = COLLECTIONS.reduce((sum, collection) => sum + rows[collection].length, 0);
+  let rowCount = 0;
+
+  for (const collection of COLLECTIONS) {
+    for (const chunk of splitIntoChunks<Entity>(rows[collection], ROWS_PER_STEP)) {
+      const ids = chunk.map(({ id }) => id);
+      const storedRows = await getStoredRowsById(reader, collection, ids);
+      const changedRows: StoredRow<Collection>[] = [];
+      for (const row of chunk) {
+        const stored = storedRows.get(row.id);
+        const { outcome, merged } = resolveRow(row, stored, restoredIds.has(getParentId(row)));
+        if (isCounted(row, outcome)) counts[collection][outcome] += 1;
+        if ('photoRemoteKey' in merged && merged.photoRemoteKey !== null) {
+          outcomeByPhotoKey.set(merged.photoRemoteKey, outcome);
+        }
+        if (outcome === 'kept') continue;
+        if (outcome !== 'updated') restoredIds.add(row.id);
+        const revision = (stored?.revision ?? 0) + 1;
+        changedRows.push({ ...merged, revision, dirty: true, isRestore: true, failureCode: null });
+      }
+      await writeChunk?.(collection, changedRows);
+      rowCount += chunk.length;
+      await reportProgress(task, rowCount / totalRowCount);
+    }
+  }
+  return { counts, outcomeByPhotoKey };
+}
+
+/** What `applyMerge` would do. */
+export function previewMerge(reader: Reader, rows: EntityCollections, task: Task) {
+  return mergeRows(reader, rows, task);
+}
+
+/** Adds missing rows, undeletes deleted ones and keeps a live row unless the file's is newer. */
+export function applyMerge(transaction: Transaction, rows: EntityCollections, task: Task) {
+  return mergeRows(transaction, rows, task, async (collection, changedRows) => {
+    await upsertStoredRows(transaction, collection, changedRows);
+    const replacedRows = changedRows.filter(({ revision }) => revision > 1);
+    await deleteObsoleteMakeups(
+      transaction,
+      replacedRows.filter((row) => 'status' in row),
+    );
+  });
+}
