@@ -52,7 +52,7 @@ export function useDateTimePicker(): {
   openPicker: (options: PickerOptions) => void;
   pickerSheet: ReactNode;
 } {
-  const { datePicker } = useRuntime().services;
+  const { datePicker, reportError } = useRuntime().services;
   const [options, setOptions] = useState<PickerOptions | null>(null);
   const close = () => setOptions(null);
 
@@ -62,9 +62,9 @@ export function useDateTimePicker(): {
       setOptions(requestedOptions);
       return;
     }
-    void datePicker.open(requestedOptions).then((value) => {
+    datePicker.open(requestedOptions).then((value) => {
       if (value !== null) requestedOptions.onPick(value);
-    });
+    }, reportError);
   }
 
   const pickerSheet = options && datePicker.presentation === 'inline' && (

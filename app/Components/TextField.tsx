@@ -4,7 +4,7 @@ import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
 import { measureLength } from '@Domain/text';
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useFormatter } from '@Hooks/useFormatter';
-import { useState } from 'react';
+import { type RefCallback, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FieldError } from './FieldError';
@@ -23,6 +23,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onBl
   lengthLimit?: number;
   error?: string;
   onBlur?: () => void;
+  /** Lets a form focus the field when it is invalid. */
+  ref?: RefCallback<{ focus(): void }>;
 }
 
 export function TextField(props: TextFieldProps) {

@@ -6,14 +6,15 @@ import { useOpenEditorCount } from './useOpenEditorCount';
 
 /** Hermes caches the UTC offset, so after a zone change `Date` is correct only in a new runtime. */
 export function useTimeZoneReload(): void {
-  const { services } = useRuntime();
+  const { services, reminders } = useRuntime();
   const timeZone = useClock('timeZone');
   const [launchTimeZone] = useState(timeZone);
   const hasOpenEditor = useOpenEditorCount() > 0;
 
   useEffect(() => {
     if (timeZone !== launchTimeZone && !hasOpenEditor) {
-      services.lifecycle.reloadApp().catch(services.reportError);
+      // A notification action that opened the app is saved first, because a reload would drop it.
+      reminders.refresh().then(services.lifecycle.reloadApp).catch(services.reportError);
     }
-  }, [timeZone, launchTimeZone, hasOpenEditor, services]);
+  }, [timeZone, launchTimeZone, hasOpenEditor, services, reminders]);
 }

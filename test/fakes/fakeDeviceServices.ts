@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { PickerRequest } from '@Services/Device/datePicker';
 import type {
+  AppIcon,
   Clock,
   DeviceServices,
   Lifecycle,
   LifecycleEvent,
 } from '@Services/Device/deviceServices';
+import type { ThemeName } from '@Types/settings';
 
 import { TestSqlite } from '../support/sqlite';
 
@@ -42,6 +44,12 @@ class FakeLifecycle implements Lifecycle {
   }
 }
 
+class FakeAppIcon implements AppIcon {
+  closesAppOnChange = false;
+  hasIcon = jest.fn((_theme: ThemeName) => false);
+  setIcon = jest.fn((_theme: ThemeName) => Promise.resolve(true));
+}
+
 export function createFakeDeviceServices(now: string) {
   const sqlite = new TestSqlite();
   const services = {
@@ -58,11 +66,7 @@ export function createFakeDeviceServices(now: string) {
       presentation: 'dialog',
       open: jest.fn((_request: PickerRequest) => Promise.resolve<string | null>(null)),
     },
-    appIcon: {
-      closesAppOnChange: false,
-      hasIcon: jest.fn(() => false),
-      setIcon: jest.fn(() => Promise.resolve(true)),
-    },
+    appIcon: new FakeAppIcon(),
     systemAppearance: { apply: jest.fn() },
   } satisfies DeviceServices;
   return { ...services, sqlite };

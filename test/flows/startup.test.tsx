@@ -44,3 +44,17 @@ it('leaves a database from a newer release untouched', async () => {
   expect(await screen.findByText(/A newer version of Taproot/)).toBeOnTheScreen();
   expect(await services.sqlite.query('PRAGMA user_version')).toEqual([[999]]);
 });
+
+it('catches a render failure and recovers on retry', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const services = createSilentServices();
+  services.systemAppearance.apply.mockImplementationOnce(() => {
+    throw new Error('Native view failure');
+  });
+  render(<App services={services} />);
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  await press('Try again');
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});

@@ -2,9 +2,12 @@ import { Icon } from '@Components/Icon';
 import { Row } from '@Components/Layout';
 import { Touchable } from '@Components/Touchable';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
+import { useOpenEditorCount } from '@Hooks/useOpenEditorCount';
 import { CREATE_BUTTON_SIZE, TAB_BAR_HEIGHT } from '@Hooks/useTabBarClearance';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { TabParamList } from '@Types/navigation';
+import { NavigationBar } from 'expo-navigation-bar';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,6 +27,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const openEditorCount = useOpenEditorCount();
+  const isBehindSystemButtons = useIsFocused() && openEditorCount === 0;
   const [isCreateSheetOpen, setIsCreateSheetOpen] = useState(false);
 
   function selectTab(route: (typeof state.routes)[number]) {
@@ -33,6 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={styles.container}>
+      {isBehindSystemButtons && <NavigationBar style="light" />}
       <View style={{ paddingBottom: insets.bottom }}>
         <TabBarBackground />
         <Row role="tablist" align="stretch" style={styles.tabs}>

@@ -22,13 +22,14 @@ function formatPickedValue(mode: PickerRequest['mode'], instant: Date): string {
 }
 
 function openAndroidDialog(request: PickerRequest): Promise<string | null> {
-  return new Promise((resolve) => {
+  return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       ...getPickerProps(request),
       is24Hour: nativeClock.uses24HourClock(),
       firstDayOfWeek: 1,
       onValueChange: (_event, instant) => resolve(formatPickedValue(request.mode, instant)),
       onDismiss: () => resolve(null),
+      onError: reject,
     });
   });
 }
