@@ -24,7 +24,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onBl
   error?: string;
   onBlur?: () => void;
   /** Lets a form focus the field when it is invalid. */
-  ref?: RefCallback<{ focus(): void }>;
+  ref?: RefCallback<unknown>;
 }
 
 export function TextField(props: TextFieldProps) {

@@ -33,7 +33,7 @@ it('shows the recovery screen when the database cannot be opened, and retries', 
   expect(await screen.findByText("Couldn't open your data")).toBeOnTheScreen();
   await press('Try again');
 
-  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Daily quote')).toBeOnTheScreen();
 });
 
 it('leaves a database from a newer release untouched', async () => {
@@ -56,5 +56,5 @@ it('catches a render failure and recovers on retry', async () => {
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   await press('Try again');
 
-  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Daily quote')).toBeOnTheScreen();
 });

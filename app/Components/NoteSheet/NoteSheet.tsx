@@ -41,7 +41,7 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
   const title = isAfterCompletion ? t('note.completedTitle', { name: routine.name }) : routine.name;
 
   async function requestClose() {
-    if (!form.hasUnsavedChanges || (await confirmDiscard())) onClose();
+    if (!form.hasUnsavedChanges() || (await confirmDiscard())) onClose();
   }
 
   async function saveNote() {
@@ -62,7 +62,7 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
     <Sheet
       title={title}
       isTitleHidden
-      isSwipeDisabled={form.hasUnsavedChanges}
+      isSwipeDisabled={form.isDirty}
       onRequestClose={() => void requestClose()}
     >
       <Row gap="md">

@@ -38,11 +38,13 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
     defaultValues: { note: record?.note ?? '' },
     resolver: useFormResolver(noteFormSchema),
   });
-  const isNoteChanged = form.formState.isDirty;
+  const [savedNote, setSavedNote] = useState(record?.note ?? '');
+  // Read on demand: `formState.isDirty` lags behind typing until validation has finished.
+  const isNoteChanged = () => form.getValues('note') !== savedNote;
   const isPhotoChanged = photo !== initialPhoto;
 
   /** An unchanged field is omitted, so an edit that synced in meanwhile is kept. */
-  const getNoteChange = () => (isNoteChanged ? form.getValues('note') : undefined);
+  const getNoteChange = () => (isNoteChanged() ? form.getValues('note') : undefined);
 
   async function save(): Promise<boolean> {
     if (!(await form.trigger())) return false;
@@ -73,9 +75,9 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
   async function addPhoto(source: PhotoSource): Promise<void> {
     if (!(await form.trigger())) return;
     await runAction(async (runtime) => {
-      const values = form.getValues();
+      const note = form.getValues('note');
       await saveRecord(runtime, target, { note: getNoteChange() });
-      form.reset(values);
+      setSavedNote(note);
       await openPicker(runtime, source);
     });
   }
@@ -84,7 +86,8 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
     control: form.control,
     photo,
     photoFailure,
-    hasUnsavedChanges: isNoteChanged || isPhotoChanged,
+    hasUnsavedChanges: () => isNoteChanged() || isPhotoChanged,
+    isDirty: form.formState.isDirty || isPhotoChanged,
     isBusy: isRunning,
     save,
     clear,
