@@ -24,7 +24,7 @@ export function NotificationStatusRow() {
   return (
     <ListRow
       icon={permission === 'denied' ? 'notifications-off' : 'notifications'}
-      tint="amber"
+      tint={isRestricted ? 'warning' : undefined}
       title={t('reminders.status.title')}
       subtitle={t(permission ? `reminders.status.${permission}` : 'common.loading')}
       accessory={isRestricted ? <RestrictionFlag /> : undefined}
