@@ -1,0 +1,23 @@
+import * as z from 'zod/mini';
+
+// A captive portal or proxy can answer 200 with its own page, which must not count as success.
+// These check the envelope only: the server has validated the rows.
+
+const rowsSchema = z.array(z.unknown());
+
+export const signInResponseSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  user: z.object({ id: z.string(), email: z.string() }),
+});
+
+export const refreshResponseSchema = z.object({ accessToken: z.string() });
+
+export const syncResponseSchema = z.object({
+  serverTime: z.string(),
+  serverClockTime: z.iso.datetime(),
+  hasMore: z.boolean(),
+  changes: z.record(z.string(), rowsSchema),
+  rejectedRows: rowsSchema,
+  purgedRows: rowsSchema,
+});

@@ -1,0 +1,93 @@
+import type { Transaction } from '@Database/database';
+import { deleteObsoleteMakeups } from '@Database/makeupRepository';
+import { getStoredRowsById, upsertStoredRows } from '@Database/storedRows';
+import {
+  eraseSyncedRows,
+  listOriginalsChangedSinceMove,
+  markRowFailed,
+  markRowsSynced,
+} from '@Database/syncQueueRepository';
+import { groupBy } from '@Domain/arrays';
+import { getEarlierDate } from '@Domain/dates';
+import type { ApiSchemas } from '@Types/account';
+import {
+  type Collection,
+  COLLECTIONS,
+  type EntityByCollection,
+  type Occurrence,
+} from '@Types/entities';
+
+import type { QueuedRow } from './pushBatch';
+
+/** A row that was edited while the request was in flight stays queued. */
+async function acknowledgePush(
+  transaction: Transaction,
+  batch: readonly QueuedRow[],
+  rejectedRows: readonly ApiSchemas['RejectedRow'][],
+): Promise<void> {
+  for (const [collection, queuedRows] of groupBy(batch, (queued) => queued.collection)) {
+    const ids = queuedRows.map(({ row }) => row.id);
+    const currentRows = await getStoredRowsById(transaction, collection, ids);
+    const acceptedIds: string[] = [];
+    for (const { row } of queuedRows) {
+      const current = currentRows.get(row.id);
+      if (current?.revision !== row.revision || current.updatedAt !== row.updatedAt) continue;
+      const rejection = rejectedRows.find(
+        (rejected) => rejected.collection === collection && rejected.id === row.id,
+      );
+      if (rejection) {
+        await markRowFailed(transaction, collection, row.id, rejection.code);
+      } else {
+        acceptedIds.push(row.id);
+      }
+    }
+    await markRowsSynced(transaction, collection, acceptedIds);
+  }
+}
+
+/** A pulled row replaces the local one unless that is dirty and newer. */
+async function applyPulledRows<C extends Collection>(
+  transaction: Transaction,
+  collection: C,
+  pulledRows: readonly EntityByCollection[C][],
+): Promise<void> {
+  if (pulledRows.length === 0) return;
+  const ids = pulledRows.map(({ id }) => id);
+  const localRows = await getStoredRowsById(transaction, collection, ids);
+  const rows = pulledRows.flatMap((pulled) => {
+    const local = localRows.get(pulled.id);
+    if (local?.dirty && local.updatedAt > pulled.updatedAt) return [];
+    const revision = local?.revision ?? 0;
+    return { ...pulled, revision, dirty: false, isRestore: false, failureCode: null };
+  });
+  await upsertStoredRows(transaction, collection, rows);
+}
+
+/** Either row of a move can be the pulled one: the original or its makeup. */
+async function reconcileMakeups(transaction: Transaction, pulledRows: readonly Occurrence[]) {
+  if (pulledRows.length === 0) return;
+  const routineIds = [...new Set(pulledRows.map(({ routineId }) => routineId))];
+  const start = pulledRows.map(({ date }) => date).reduce(getEarlierDate);
+  const originals = await listOriginalsChangedSinceMove(transaction, routineIds, start);
+  await deleteObsoleteMakeups(transaction, originals);
+}
+
+/**
+ * The acknowledgement comes first. It makes the pushed rows clean, so the server's version of one
+ * that lost, was clamped or is purged then replaces it.
+ */
+export async function applyResponse(
+  transaction: Transaction,
+  batch: readonly QueuedRow[],
+  { changes, rejectedRows, purgedRows }: ApiSchemas['SyncResponse'],
+): Promise<void> {
+  await acknowledgePush(transaction, batch, rejectedRows);
+  for (const collection of COLLECTIONS) {
+    await applyPulledRows(transaction, collection, changes[collection]);
+  }
+  for (const [collection, rows] of groupBy(purgedRows, (row) => row.collection)) {
+    const ids = rows.map(({ id }) => id);
+    await eraseSyncedRows(transaction, collection, ids);
+  }
+  await reconcileMakeups(transaction, changes.occurrences);
+}
