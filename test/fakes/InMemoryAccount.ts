@@ -1,5 +1,6 @@
 import type { ApiSchemas } from '@Types/account';
 import { type Collection, COLLECTIONS, type EntityByCollection } from '@Types/entities';
+import { z } from 'zod/mini';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
@@ -21,8 +22,8 @@ function getParentId(row: Row): string | null {
 
 /** A subset of the real server's validation: NUL characters and impossible dates. */
 function isValid(row: Row): boolean {
-  const hasValidDate = !('date' in row) || new Date(row.date).toJSON()?.startsWith(row.date);
-  return Boolean(hasValidDate) && !JSON.stringify(row).includes('\\u0000');
+  const hasValidDate = !('date' in row) || z.iso.date().safeParse(row.date).success;
+  return hasValidDate && !JSON.stringify(row).includes('\\u0000');
 }
 
 /** One account of `InMemoryApiServer`. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/mini';
 
 // A captive portal or proxy can answer 200 with its own page, which must not count as success.
 // These check the envelope only: the server has validated the rows.

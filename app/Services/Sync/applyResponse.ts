@@ -19,6 +19,28 @@ import {
 
 import type { QueuedRow } from './pushBatch';
 
+/**
+ * A restored row has its backup's `updatedAt`, so it loses to the tombstone that it is meant to undo.
+ * It is stamped just after that tombstone and stays queued.
+ */
+async function restampRestoredRows<C extends Collection>(
+  transaction: Transaction,
+  collection: C,
+  pulledRows: readonly EntityByCollection[C][],
+): Promise<void> {
+  const tombstones = pulledRows.filter(({ deleted }) => deleted);
+  if (tombstones.length === 0) return;
+  const ids = tombstones.map(({ id }) => id);
+  const localRows = await getStoredRowsById(transaction, collection, ids);
+  const rows = tombstones.flatMap(({ id, updatedAt }) => {
+    const local = localRows.get(id);
+    if (!local?.dirty || !local.isRestore || local.deleted) return [];
+    const updatedAtMs = Math.max(Date.parse(local.updatedAt), Date.parse(updatedAt) + 1);
+    return { ...local, updatedAt: new Date(updatedAtMs).toISOString(), revision: local.revision + 1 };
+  });
+  await upsertStoredRows(transaction, collection, rows);
+}
+
 /** A row that was edited while the request was in flight stays queued. */
 async function acknowledgePush(
   transaction: Transaction,
@@ -73,7 +95,7 @@ async function reconcileMakeups(transaction: Transaction, pulledRows: readonly O
 }
 
 /**
- * The acknowledgement comes first. It makes the pushed rows clean, so the server's version of one
+ * The acknowledgement precedes the pulled rows. It makes the pushed rows clean, so the server's version of one
  * that lost, was clamped or is purged then replaces it.
  */
 export async function applyResponse(
@@ -81,6 +103,9 @@ export async function applyResponse(
   batch: readonly QueuedRow[],
   { changes, rejectedRows, purgedRows }: ApiSchemas['SyncResponse'],
 ): Promise<void> {
+  for (const collection of COLLECTIONS) {
+    await restampRestoredRows(transaction, collection, changes[collection]);
+  }
   await acknowledgePush(transaction, batch, rejectedRows);
   for (const collection of COLLECTIONS) {
     await applyPulledRows(transaction, collection, changes[collection]);

@@ -59,5 +59,8 @@ async function purgePhotoFiles(transaction: Transaction, photoFiles: PhotoFiles)
 /** Call it at launch, when no restore can be in progress. It changes nothing that a screen shows. */
 export async function purgeLocalData({ database, services }: ActionContext): Promise<void> {
   await database.write(purgeTombstones, 'remote');
-  await database.write((transaction) => purgePhotoFiles(transaction, services.photoFiles), 'remote');
+  await database.write(
+    (transaction) => purgePhotoFiles(transaction, services.photoFiles),
+    'remote',
+  );
 }

@@ -44,7 +44,8 @@ export function createAccountController(
     deleteAllData,
 
     /** Keeps the local data and its queue. Call `syncNow` and `downloadMissingPhotos` first. */
-    signOut: (): Promise<void> => sessions.endSession(() => updateSettings(core, { mode: 'local' })),
+    signOut: (): Promise<void> =>
+      sessions.endSession(() => updateSettings(core, { mode: 'local' })),
 
     /**
      * Erases the device only after the server has confirmed. Sync pauses until `resumeSync`: after

@@ -4,9 +4,10 @@ import { saveSettings } from '@Database/settingsRepository';
 import { DEFAULT_ACCOUNT_SETTINGS } from '@Types/account';
 
 import type { CoreRuntime } from '../coreRuntime';
+import type { ReminderController } from '../Reminders/reminderController';
 
 export interface EraseContext extends CoreRuntime {
-  reminders: { cancelAll(): Promise<void> };
+  reminders: Pick<ReminderController, 'cancelAll'>;
 }
 
 /**
