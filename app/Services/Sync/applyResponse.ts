@@ -36,7 +36,11 @@ async function restampRestoredRows<C extends Collection>(
     const local = localRows.get(id);
     if (!local?.dirty || !local.isRestore || local.deleted) return [];
     const updatedAtMs = Math.max(Date.parse(local.updatedAt), Date.parse(updatedAt) + 1);
-    return { ...local, updatedAt: new Date(updatedAtMs).toISOString(), revision: local.revision + 1 };
+    return {
+      ...local,
+      updatedAt: new Date(updatedAtMs).toISOString(),
+      revision: local.revision + 1,
+    };
   });
   await upsertStoredRows(transaction, collection, rows);
 }

@@ -18,6 +18,7 @@ export async function eraseLocalData(
   { database, services, reminders, queryClient }: EraseContext,
   writeReplacement?: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {
+  services.backupFiles.removeExports();
   const photoKeys = await database.write(async (transaction) => {
     await eraseAllRows(transaction);
     await saveSettings(transaction, {
@@ -31,6 +32,7 @@ export async function eraseLocalData(
 
   // The rows are gone, so these cannot fail the operation. The local purge removes a remaining file.
   for (const key of photoKeys) await services.photoFiles.remove(key).catch(services.reportError);
+  // With replacement rows, their change notification replans the reminders.
   if (!writeReplacement) await reminders.cancelAll().catch(services.reportError);
   void queryClient.invalidateQueries();
 }
