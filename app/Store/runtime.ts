@@ -16,11 +16,8 @@ const runtimeByServices = new WeakMap<Services, Promise<Runtime>>();
 
 async function createRuntime(services: Services): Promise<Runtime> {
   const core = await createCoreRuntime(services);
-  return {
-    ...core,
-    reminders: createReminderController(core),
-    account: createAccountController(core),
-  };
+  const reminders = createReminderController(core);
+  return { ...core, reminders, account: createAccountController(core, reminders) };
 }
 
 /**

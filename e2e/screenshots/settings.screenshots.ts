@@ -36,7 +36,7 @@ test('settings details', async ({ page }) => {
   await captureScreenshot(page, 'settings-language');
   await page.keyboard.press('Escape');
 
-  await page.mouse.wheel(0, 2000);
+  await page.getByRole('button', { name: 'About Taproot' }).evaluate((row) => row.scrollIntoView());
   await captureScreenshot(page, 'settings-end');
   await page.getByRole('button', { name: 'About Taproot' }).click();
   await captureScreenshot(page, 'settings-about');

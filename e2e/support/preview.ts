@@ -20,8 +20,15 @@ export const test = baseTest.extend({
 /** A Thursday morning. */
 export const DEFAULT_NOW = '2027-03-18T09:41:00Z';
 
+/** Reserves a phone's status bar and home bar. */
+async function emulateSafeArea(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 44, bottom: 24 } });
+}
+
 /** Opens the preview with these query parameters. The quote is skipped unless `quote` is `show`. */
 export async function openApp(page: Page, options: Record<string, string> = {}): Promise<void> {
+  await emulateSafeArea(page);
   const query = new URLSearchParams({ now: DEFAULT_NOW, quote: 'skip', ...options });
   await page.goto(`/?${query.toString()}`);
   await expect(page.getByRole('tablist', { includeHidden: true })).toBeAttached({
