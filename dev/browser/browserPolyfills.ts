@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, InteractionManager, TextInput } from 'react-native';
 
 type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
@@ -18,6 +18,9 @@ function installBackHandler() {
 /** Adds the React Native APIs that react-native-web lacks. */
 export function installBrowserPolyfills(): void {
   installBackHandler();
+  // Without a deadline, lists wait for an idle callback that Chromium skips while scrolling.
+  // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web still uses it.
+  InteractionManager.setDeadline(16);
   // BottomSheetTextInput calls it on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
