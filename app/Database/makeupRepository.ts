@@ -35,5 +35,6 @@ export async function deleteObsoleteMakeups(
       originals.some((row) => row.routineId === routineId && row.date === originalDate),
     )
     .map((makeup) => ({ ...makeup, deleted: true }));
-  await saveRows(transaction, 'occurrences', tombstones);
+  // Another device may have completed the makeup while offline, and that completion must win.
+  await saveRows(transaction, 'occurrences', tombstones, { yieldsToOtherDevices: true });
 }

@@ -88,7 +88,9 @@ describe('resolveMissedOccurrence', () => {
 
     await resolveMissedOccurrence(runtime, original, resolution);
 
-    expect(await readRows(runtime, 'occurrences')).toMatchObject([{ status: 'missed', resolution }]);
+    expect(await readRows(runtime, 'occurrences')).toMatchObject([
+      { status: 'missed', resolution },
+    ]);
     expect(await readRows(runtime, 'routines')).toMatchObject([{ active }]);
   });
 
@@ -144,7 +146,9 @@ describe('moveOccurrence', () => {
     const runtime = await createRuntime();
     await moveOccurrence(runtime, original, TODAY);
 
-    await expect(moveOccurrence(runtime, original, '2027-03-12')).rejects.toThrow('cannot be moved');
+    await expect(moveOccurrence(runtime, original, '2027-03-12')).rejects.toThrow(
+      'cannot be moved',
+    );
   });
 });
 
@@ -164,6 +168,17 @@ describe('a status change of a moved original', () => {
     expect(await readOccurrence(runtime, 'original')).toMatchObject({
       resolution: null,
       movedToDate: null,
+    });
+  });
+
+  it('stamps the tombstone so that a completion on another device wins', async () => {
+    const runtime = await createRuntimeWithMakeup();
+    runtime.services.clock.setNow(`${TODAY}T20:00`);
+
+    await setOccurrenceStatus(runtime, original, 'done');
+
+    expect(await readOccurrence(runtime, 'makeup')).toMatchObject({
+      updatedAt: '2027-03-10T08:00:00.001Z',
     });
   });
 

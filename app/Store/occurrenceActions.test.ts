@@ -76,7 +76,10 @@ describe('undoCompletion', () => {
     expect(await readRows(runtime, 'occurrences')).toMatchObject([
       { status: 'unsettled', promptedAt: null, deleted: false },
     ]);
-    expect(await readRows(runtime, 'records')).toMatchObject([{ deleted: true }, { deleted: true }]);
+    expect(await readRows(runtime, 'records')).toMatchObject([
+      { deleted: true },
+      { deleted: true },
+    ]);
   });
 });
 
