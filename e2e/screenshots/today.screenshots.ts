@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreenshot, DEFAULT_NOW, expect, openApp, test } from '../support/preview';
 import { clickButton } from '../support/editors';
+import { captureScreenshot, DEFAULT_NOW, expect, openApp, test } from '../support/preview';
 import { addRoutine, completeRoutine } from '../support/today';
 
 /** The morning after `DEFAULT_NOW`, when the demo's two evening routines are still blank. */
@@ -10,7 +10,7 @@ const NEXT_MORNING = '2027-03-19T07:30:00Z';
 /** Seeds the demo at `DEFAULT_NOW` and opens it again at `now`. */
 async function openDemoLater(page: Page, now: string, options: Record<string, string> = {}) {
   await openApp(page, { seed: 'demo', now: DEFAULT_NOW });
-  await openApp(page, { now, ...options });
+  await openApp(page, { seed: 'demo', now, ...options });
 }
 
 test('in progress, undo and all done', async ({ page }) => {
@@ -24,7 +24,6 @@ test('in progress, undo and all done', async ({ page }) => {
 
   await completeRoutine(page, 'Read 20 pages');
   await completeRoutine(page, 'Walk');
-  await page.mouse.wheel(0, -400);
   await expect(page.getByTestId('celebration')).toBeAttached();
   await page.waitForTimeout(400);
   await page.screenshot({ path: 'screenshots/today-celebration.png' });
@@ -41,6 +40,7 @@ test('no routines', async ({ page }) => {
 test('nothing due', async ({ page }) => {
   await openApp(page);
   await addRoutine(page, 'Swim', ['Monday', 'Wednesday']);
+  await page.reload();
   await expect(page.getByText('Nothing due today')).toBeVisible();
   await captureScreenshot(page, 'today-nothing-due');
 });
@@ -70,7 +70,10 @@ test('rested today', async ({ page }) => {
   await clickButton(page, /^Thursday, March 18/);
   await clickButton(page, /^Walk/);
   await page.getByRole('radio', { name: 'Rested' }).click();
-  await openApp(page);
+  await expect(
+    page.getByRole('button', { name: /^Walk, Rested/, includeHidden: true }),
+  ).toBeAttached();
+  await page.reload();
   await expect(page.getByText('Resting today')).toBeVisible();
   await captureScreenshot(page, 'today-rested');
 });
@@ -86,4 +89,13 @@ test('dark, in Japanese', async ({ page }) => {
   await openApp(page, { seed: 'demo', language: 'ja', appearance: 'dark' });
   await expect(page.getByText('あと半分です')).toBeVisible();
   await captureScreenshot(page, 'today-ja-dark');
+});
+
+test('a 60-character name, narrow', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page);
+  await addRoutine(page, 'Practice the violin scales and two études before my commute!');
+  await openApp(page, { now: NEXT_MORNING });
+  await expect(page.getByText(/^How did Practice/)).toBeVisible();
+  await captureScreenshot(page, 'today-long-name-320');
 });

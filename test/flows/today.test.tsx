@@ -71,6 +71,14 @@ it('moves a routine into the next category', async () => {
   expect(listRowNames()).toEqual(['A', 'B']);
 });
 
+it('opens the editor with the name of a starter idea', async () => {
+  await renderApp();
+
+  await press('Drink water');
+
+  expect(await screen.findByDisplayValue('Drink water')).toBeOnTheScreen();
+});
+
 it('treats two fast taps on a checkbox as one completion', async () => {
   const runtime = await renderApp({ routines: [stretch] });
   const checkbox = await screen.findByRole('checkbox', { name: 'Stretch' });

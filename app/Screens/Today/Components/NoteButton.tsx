@@ -23,7 +23,7 @@ export function NoteButton({ routine, hasContent, ...touchableProps }: NoteButto
     <Touchable aria-label={t(labelKey, { name: routine.name })} {...touchableProps}>
       <RoutineIcon routine={routine} isSolid />
       <View style={[styles.badge, { borderColor: soft }]}>
-        <Icon name="pencil" size={11} color={solid} />
+        <Icon name="create" size={13} color={solid} />
       </View>
     </Touchable>
   );
