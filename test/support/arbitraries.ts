@@ -1,10 +1,11 @@
 import { addDays } from '@Domain/dates';
-import { type Occurrence, OCCURRENCE_STATUSES, type Routine, type Schedule } from '@Types/entities';
+import { OCCURRENCE_STATUSES, type Schedule } from '@Types/entities';
 import fc from 'fast-check';
 
 import { createOccurrence, createRoutine } from './factories';
+import type { RoutineHistory } from './histories';
 
-export const HISTORY_START = '2026-12-01';
+const HISTORY_START = '2026-12-01';
 const HISTORY_DAY_COUNT = 130;
 
 export const dateArbitrary = fc
@@ -48,11 +49,6 @@ export const occurrenceFieldsArbitrary = fc
     ...fields,
     originalDate: movedDayCount === 0 ? null : addDays(fields.date, -movedDayCount),
   }));
-
-export interface RoutineHistory {
-  routine: Routine;
-  occurrences: Occurrence[];
-}
 
 /** A routine with schedule edits, one long run of completions, and arbitrary rows over it. */
 export const historyArbitrary: fc.Arbitrary<RoutineHistory> = fc

@@ -1,0 +1,60 @@
+import { generateDemoSeed } from '@Dev/seeds/demoSeed';
+import { createHistory } from '@Test/support/histories';
+import { press, relaunchApp, renderApp } from '@Test/support/renderApp';
+import { screen } from '@testing-library/react-native';
+
+async function openInsights(pattern: string, now: string) {
+  const { routine, occurrences } = createHistory(pattern);
+  const runtime = await renderApp({ now, routines: [routine], occurrences });
+  await press('Insights', 'tab');
+  return runtime;
+}
+
+it('shows the empty state while no occurrence is settled', async () => {
+  await openInsights('', '2027-03-01T08:00');
+  expect(await screen.findByText('Complete routines for a week to see insights.')).toBeOnTheScreen();
+});
+
+it('acceptance check 12: with 3 days of data the suggestion needs 7 days', async () => {
+  await openInsights('xxx', '2027-03-04T08:00');
+  expect(await screen.findByText('Your first suggestion needs 7 days')).toBeOnTheScreen();
+  expect(screen.getByText(/^4 days to go/)).toBeOnTheScreen();
+  expect(screen.getByText('3 of 4 completed · 1 left today')).toBeOnTheScreen();
+});
+
+it('shows the counts of a tapped bar, with a dash for a zero denominator', async () => {
+  await openInsights('xrx', '2027-03-04T08:00');
+  await press('Tuesday, March 2: 1 rested');
+  expect(screen.getByText('Tue, Mar 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Completion rate —')).toBeOnTheScreen();
+});
+
+it('applies the suggestion, keeps it applied over a relaunch, and undoes it', async () => {
+  const runtime = await openInsights('xxxx.xx '.repeat(4), '2027-03-29T08:00');
+  const evidence = 'You did 0 of the last 4 Fridays, and 24 of 28 days overall.';
+  expect(await screen.findByText(evidence)).toBeOnTheScreen();
+  await press('Remove Friday');
+  await screen.findByText('Stretch is lighter now');
+
+  await relaunchApp(runtime);
+  await press('Insights', 'tab');
+  await press('Undo');
+  expect(await screen.findByText('Take Friday off Stretch')).toBeOnTheScreen();
+});
+
+it('shows a suggestion and all three labels for the demo seed', async () => {
+  await renderApp({ now: '2027-03-18T09:41', ...generateDemoSeed('2027-03-18') });
+  await press('Insights', 'tab');
+  expect(await screen.findByText('Take Friday off Strength')).toBeOnTheScreen();
+  for (const label of ['Taking root', 'Steady', 'Slipping']) {
+    expect(screen.getAllByText(label)).not.toHaveLength(0);
+  }
+});
+
+it("opens Routine detail with the label of an earlier period's row", async () => {
+  await openInsights('xxxxxxx xxx.... xxxxxxx', '2027-03-21T20:00');
+  await press('Previous week');
+  await press(/Stretch.*Slipping/);
+  await screen.findByRole('button', { name: 'Back' });
+  expect(await screen.findByText('Slipping')).toBeOnTheScreen();
+});
