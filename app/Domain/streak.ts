@@ -1,6 +1,6 @@
-import type { DateString, Occurrence, Routine, Schedule } from '@Types/entities';
+import type { DateString, Occurrence, OccurrenceStatus, Routine } from '@Types/entities';
 
-import { getWeekdayOfDayNumber, toDayNumber } from './dates';
+import { getWeekdayOfDayNumber, toDateString, toDayNumber } from './dates';
 import { includesWeekday } from './schedule';
 
 export interface Streak {
@@ -28,87 +28,113 @@ const RESET = 2;
 const PENDING = 3;
 const DONE = 4;
 
-function getOutcome({ status, date }: StreakRow, today: DateString): number {
+/** About 11 years. */
+const MAX_MEMOIZED_DATE_COUNT = 4096;
+
+/** Routines share their dates, and without a JIT a lookup is several times faster than parsing. */
+const dayNumberByDate = new Map<DateString, number>();
+
+function memoizeDayNumber(date: DateString): number {
+  if (dayNumberByDate.size >= MAX_MEMOIZED_DATE_COUNT) dayNumberByDate.clear();
+  const dayNumber = toDayNumber(date);
+  dayNumberByDate.set(date, dayNumber);
+  return dayNumber;
+}
+
+function getOutcome(status: OccurrenceStatus, isToday: boolean): number {
   if (status === 'done') return DONE;
   if (status === 'rested') return RESTED;
-  return status === 'unsettled' && date === today ? PENDING : RESET;
+  return status === 'unsettled' && isToday ? PENDING : RESET;
 }
 
-function findFirstDate(routine: Routine, rows: readonly StreakRow[]): DateString {
-  let firstDate = routine.createdAt;
-  for (const row of rows) {
-    if (row.date < firstDate && !row.deleted) firstDate = row.date;
-  }
-  return firstDate;
-}
-
-/** Bit `n` is set when `schedule` includes weekday `n`. */
-function getWeekdayMask(schedule: Schedule): number {
-  let mask = 0;
-  for (let weekday = 0; weekday < 7; weekday++) {
-    if (includesWeekday(schedule, weekday)) mask |= 1 << weekday;
-  }
-  return mask;
-}
-
-/** One outcome for each day from `startDay` through `endDay`. */
-function listOutcomes(
-  routine: Routine,
-  rows: readonly StreakRow[],
-  startDay: number,
-  endDay: number,
-  today: DateString,
-): Uint8Array {
+/** One outcome for each day from `startDay` through `endDay`, as if no row were stored. */
+function listBlankOutcomes(routine: Routine, startDay: number, endDay: number, today: DateString) {
   const outcomes = new Uint8Array(Math.max(0, endDay - startDay + 1));
-  const todayDay = toDayNumber(today);
-
-  // Each pass overrides the one before: makeups, scheduled dates, settled regular occurrences.
-  for (const row of rows) {
-    if (!row.isMakeup || row.deleted) continue;
-    const index = toDayNumber(row.date) - startDay;
-    outcomes[index] = Math.max(outcomes[index] ?? NOT_DUE, getOutcome(row, today));
-  }
-
-  let day = Math.max(startDay, toDayNumber(routine.createdAt));
+  let firstIndex = Math.max(0, toDayNumber(routine.createdAt) - startDay);
   for (const schedule of [...routine.previousSchedules, { ...routine, endDate: today }]) {
-    const mask = getWeekdayMask(schedule);
-    const lastDay = Math.min(endDay, toDayNumber(schedule.endDate));
-    for (let weekday = getWeekdayOfDayNumber(day); day <= lastDay; day++) {
-      if (mask & (1 << weekday)) outcomes[day - startDay] = day === todayDay ? PENDING : RESET;
-      weekday = (weekday + 1) % 7;
+    const endIndex = Math.min(outcomes.length, toDayNumber(schedule.endDate) - startDay + 1);
+    if (endIndex <= firstIndex) continue;
+    for (let index = firstIndex; index < Math.min(firstIndex + 7, endIndex); index++) {
+      if (includesWeekday(schedule, getWeekdayOfDayNumber(startDay + index))) outcomes[index] = RESET;
     }
+    // Repeats the first week, doubling the filled length each time.
+    for (let length = 7; firstIndex + length < endIndex; length *= 2) {
+      outcomes.subarray(firstIndex, endIndex).copyWithin(length, 0, length);
+    }
+    firstIndex = endIndex;
   }
-
-  for (const row of rows) {
-    if (row.isMakeup || row.deleted || row.status === 'unsettled') continue;
-    // A typed array ignores a write outside its bounds, so rows outside the interval drop out.
-    outcomes[toDayNumber(row.date) - startDay] = getOutcome(row, today);
-  }
+  const todayIndex = toDayNumber(today) - startDay;
+  if (outcomes[todayIndex] === RESET) outcomes[todayIndex] = PENDING;
   return outcomes;
 }
 
-/** Continues `initial`, the streak at the end of `after`, over the interval. */
+/** One outcome for each day of `interval`. It makes one pass over `rows`, in any order. */
+function listOutcomes(
+  routine: Routine,
+  rows: readonly StreakRow[],
+  interval: StreakInterval,
+): Uint8Array {
+  const { after, through, today } = interval;
+  const startDay = after ? toDayNumber(after) + 1 : toDayNumber(routine.createdAt);
+  const outcomes = listBlankOutcomes(routine, startDay, toDayNumber(through), today);
+  const makeupOutcomes = new Map<number, number>();
+  let minIndex = 0;
+
+  for (const { date, status, isMakeup, deleted } of rows) {
+    if (deleted) continue;
+    const index = (dayNumberByDate.get(date) ?? memoizeDayNumber(date)) - startDay;
+    // A typed array ignores a write past its end, so rows after the interval drop out.
+    if (index < 0) {
+      minIndex = Math.min(minIndex, index);
+    } else if (isMakeup) {
+      const outcome = getOutcome(status, date === today);
+      makeupOutcomes.set(index, Math.max(makeupOutcomes.get(index) ?? NOT_DUE, outcome));
+    } else if (status === 'done') {
+      outcomes[index] = DONE;
+    } else if (status !== 'unsettled') {
+      outcomes[index] = getOutcome(status, false);
+    }
+  }
+  for (const [index, outcome] of makeupOutcomes) {
+    if (outcomes[index] === NOT_DUE) outcomes[index] = outcome;
+  }
+
+  const hasRowsBeforeCreation = after === null && minIndex < 0;
+  return hasRowsBeforeCreation
+    ? listOutcomes(routine, rows, { ...interval, after: toDateString(startDay + minIndex - 1) })
+    : outcomes;
+}
+
+function countDone(outcomes: Uint8Array, startIndex: number, endIndex: number): number {
+  let doneCount = 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    if (outcomes[index] === DONE) doneCount++;
+  }
+  return doneCount;
+}
+
+/** Continues `initial`, the streak at the end of `interval.after`, over the interval. */
 export function advanceStreak(
   initial: Streak,
   routine: Routine,
   rows: readonly StreakRow[],
-  { after, through, today }: StreakInterval,
+  interval: StreakInterval,
 ): Streak & { hasReset: boolean } {
-  const startDay = after ? toDayNumber(after) + 1 : toDayNumber(findFirstDate(routine, rows));
-  const outcomes = listOutcomes(routine, rows, startDay, toDayNumber(through), today);
+  const outcomes = listOutcomes(routine, rows, interval);
   let { currentStreak, bestStreak } = initial;
-  let hasReset = false;
-  for (let index = 0; index < outcomes.length; index++) {
-    const outcome = outcomes[index];
-    if (outcome === DONE) {
-      currentStreak++;
-      if (currentStreak > bestStreak) bestStreak = currentStreak;
-    } else if (outcome === RESET) {
-      currentStreak = 0;
-      hasReset = true;
+  let runStart = 0;
+  let runEnd = outcomes.indexOf(RESET);
+  while (runEnd !== -1) {
+    // A finished run matters only if it is long enough to be the best one.
+    if (currentStreak + runEnd - runStart > bestStreak) {
+      bestStreak = Math.max(bestStreak, currentStreak + countDone(outcomes, runStart, runEnd));
     }
+    currentStreak = 0;
+    runStart = runEnd + 1;
+    runEnd = outcomes.indexOf(RESET, runStart);
   }
-  return { currentStreak, bestStreak, hasReset };
+  currentStreak += countDone(outcomes, runStart, outcomes.length);
+  return { currentStreak, bestStreak: Math.max(bestStreak, currentStreak), hasReset: runStart > 0 };
 }
 
 /** `occurrences` is the routine's whole history, in any order. */

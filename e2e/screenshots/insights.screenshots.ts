@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { recordFirstDays } from '../support/insights';
 import { captureScreenshot, openApp, test } from '../support/preview';
 
 async function openInsights(page: Page, options: Record<string, string> = {}): Promise<void> {
   await openApp(page, options);
   await page.getByRole('tab').nth(2).click();
+  // The bars and the rate animate after the first load.
+  await page.waitForTimeout(1500);
 }
 
 async function scrollBy(page: Page, distance: number): Promise<void> {
@@ -32,9 +35,32 @@ test('insights trends', async ({ page }) => {
   await captureScreenshot(page, 'insights-trends');
 });
 
-test('insights empty', async ({ page }) => {
+test('insights suggestions', async ({ page }) => {
+  await openInsights(page, { seed: 'demo' });
+  await page.getByRole('button', { name: 'Remove Friday' }).click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await openInsights(page, { now: '2027-03-22T09:00:00Z' });
+  await captureScreenshot(page, 'insights-highlight');
+
+  await page.getByRole('button', { name: /Walk/ }).click();
+  await page.getByRole('button', { name: /^Edit/ }).click();
+  await page.getByRole('switch', { name: 'Reminder' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText('Move the reminder for Walk').waitFor();
+  await captureScreenshot(page, 'insights-move-reminder');
+
+  await openInsights(page, { now: '2027-04-14T09:00:00Z' });
+  await captureScreenshot(page, 'insights-reduce-routine');
+  await page.getByRole('button', { name: 'Turn off' }).click();
+  await captureScreenshot(page, 'insights-turned-off');
+});
+
+test('insights in the first week', async ({ page }) => {
   await openInsights(page);
   await captureScreenshot(page, 'insights-empty');
+  await recordFirstDays(page);
+  await captureScreenshot(page, 'insights-needs-7-days');
 });
 
 for (const [language, appearance] of [

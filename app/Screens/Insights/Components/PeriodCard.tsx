@@ -35,6 +35,8 @@ export function PeriodCard({ summary, hasEarlierPeriod, onChange }: PeriodCardPr
   const selectedBar = selection && bars[selection.index];
   const { completion } = selectedBar ?? summary;
   const rate = completion.completionRate;
+  // A bar's counts can take fewer lines than the period's, and the chart must not move under a drag.
+  const [countsHeight, setCountsHeight] = useState(0);
 
   return (
     <Card isLarge>
@@ -64,7 +66,14 @@ export function PeriodCard({ summary, hasEarlierPeriod, onChange }: PeriodCardPr
           onPress={() => onChange({ ...period, offset: period.offset + 1 })}
         />
       </Row>
-      <Text variant="caption" isMuted style={{ marginBottom: SPACING.md }}>
+      <Text
+        variant="caption"
+        isMuted
+        onLayout={({ nativeEvent }) => {
+          if (!selectedBar) setCountsHeight(nativeEvent.layout.height);
+        }}
+        style={{ minHeight: selectedBar ? countsHeight : 0, marginBottom: SPACING.md }}
+      >
         {getCountsLabel(completion)}
       </Text>
       <BarChart
