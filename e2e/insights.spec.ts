@@ -3,7 +3,7 @@ import { expect, openApp, test } from './support/preview';
 
 test('acceptance check 12: with 3 days of data the suggestion needs 7 days', async ({ page }) => {
   await recordFirstDays(page);
-  await expect(page.getByText('Your first suggestion needs 7 days')).toBeVisible();
+  await expect(page.getByText('A suggestion needs 7 days')).toBeVisible();
   await expect(page.getByText('4 days to go')).toBeVisible();
   await expect(page.getByText('3 of 4 completed · 1 left today')).toBeVisible();
 });

@@ -10,7 +10,10 @@ function calculateLoad(routines: Routine[], events: CalendarEvent[] = []) {
 
 describe('calculateActiveLoad', () => {
   it('sums sessions, routine reminders and event reminders', () => {
-    const routines = [createRoutine(), createRoutine({ weekdays: [1, 3, 5], reminderTime: '07:00' })];
+    const routines = [
+      createRoutine(),
+      createRoutine({ weekdays: [1, 3, 5], reminderTime: '07:00' }),
+    ];
     const events = [
       createEvent({ date: '2027-03-15', reminderOffsetMin: 0 }),
       createEvent({ date: '2027-03-21', time: '12:00', reminderOffsetMin: 60 }),

@@ -12,7 +12,12 @@ import { changeSchedule } from './schedule';
 
 const kindArbitrary = fc.constantFrom(...PERIOD_KINDS);
 
-function summarizeHistory(history: RoutineHistory, kind: PeriodKind, today: DateString, offset = 0) {
+function summarizeHistory(
+  history: RoutineHistory,
+  kind: PeriodKind,
+  today: DateString,
+  offset = 0,
+) {
   const range = getPeriodRange(kind, today, offset);
   const due = listDueOccurrences([history.routine], history.occurrences, range);
   return summarizePeriod(due, { kind, offset }, today);

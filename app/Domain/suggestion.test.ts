@@ -113,7 +113,9 @@ describe('removeWeekday', () => {
   ])('never names %s', (_, weekdays) => {
     const history = createHistory(WEAK_FRIDAY, {
       weekdays,
-      previousSchedules: [{ endDate: '2027-03-29', repeatType: 'daily', weekdays: [], active: true }],
+      previousSchedules: [
+        { endDate: '2027-03-29', repeatType: 'daily', weekdays: [], active: true },
+      ],
     });
     expect(selectKind(history)).toBe('highlightBestRoutine');
   });

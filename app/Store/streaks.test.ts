@@ -12,7 +12,7 @@ import {
 import { createOccurrence } from '@Test/support/factories';
 import { createHistory, type RoutineHistory } from '@Test/support/histories';
 import { createTestRuntime, readRows } from '@Test/support/testRuntime';
-import type { DateString, EntityByCollection, Routine } from '@Types/entities';
+import type { DateString, EntityByCollection } from '@Types/entities';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 
@@ -27,12 +27,12 @@ async function createDevice({ routine, occurrences }: RoutineHistory) {
   return {
     runtime,
     sqlite,
-    async loadCurrent(today: DateString, stored: Routine = routine) {
+    async loadCurrent(today: DateString, stored = routine) {
       sqlite.readRowCount = 0;
       const streaks = await database.read((reader) => loadCurrentStreaks(reader, [stored], today));
       return streaks[routine.id];
     },
-    async loadBoth(today: DateString, stored: Routine = routine) {
+    async loadBoth(today: DateString, stored = routine) {
       sqlite.readRowCount = 0;
       return (await database.read((reader) => loadStreaks(reader, [stored], today)))[routine.id];
     },

@@ -87,7 +87,10 @@ describe('reducing a routine', () => {
   it('turns it off', async () => {
     const { runtime, adjustment } = await openSuggestion(history);
     await applySuggestion(runtime, adjustment);
-    expect(await loadState(runtime)).toMatchObject({ status: 'applied', routine: { active: false } });
+    expect(await loadState(runtime)).toMatchObject({
+      status: 'applied',
+      routine: { active: false },
+    });
   });
 
   it('restores the routine and its pending makeup on undo', async () => {

@@ -60,7 +60,9 @@ describe('Taking root', () => {
         { ...schedule, endDate: '2028-02-27', active: false },
       ],
     });
-    history.occurrences.push(...createDailyOccurrences(history.routine, '2028-02-28', '2028-03-05'));
+    history.occurrences.push(
+      ...createDailyOccurrences(history.routine, '2028-02-28', '2028-03-05'),
+    );
     expect(await loadLabel(history, '2028-03-06')).toBe('takingRoot');
   });
 

@@ -39,7 +39,7 @@ test('insights suggestions', async ({ page }) => {
   await openInsights(page, { seed: 'demo' });
   await page.getByRole('button', { name: 'Remove Friday' }).click();
   await page.getByRole('button', { name: 'Undo' }).waitFor();
-  await openInsights(page, { now: '2027-03-22T09:00:00Z' });
+  await openInsights(page, { seed: 'demo', now: '2027-03-22T09:00:00Z' });
   await captureScreenshot(page, 'insights-highlight');
 
   await page.getByRole('button', { name: /Walk/ }).click();
@@ -50,7 +50,7 @@ test('insights suggestions', async ({ page }) => {
   await page.getByText('Move the reminder for Walk').waitFor();
   await captureScreenshot(page, 'insights-move-reminder');
 
-  await openInsights(page, { now: '2027-04-14T09:00:00Z' });
+  await openInsights(page, { seed: 'demo', now: '2027-04-14T09:00:00Z' });
   await captureScreenshot(page, 'insights-reduce-routine');
   await page.getByRole('button', { name: 'Turn off' }).click();
   await captureScreenshot(page, 'insights-turned-off');

@@ -12,12 +12,14 @@ async function openInsights(pattern: string, now: string) {
 
 it('shows the empty state while no occurrence is settled', async () => {
   await openInsights('', '2027-03-01T08:00');
-  expect(await screen.findByText('Complete routines for a week to see insights.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Complete routines for a week to see insights.'),
+  ).toBeOnTheScreen();
 });
 
 it('acceptance check 12: with 3 days of data the suggestion needs 7 days', async () => {
   await openInsights('xxx', '2027-03-04T08:00');
-  expect(await screen.findByText('Your first suggestion needs 7 days')).toBeOnTheScreen();
+  expect(await screen.findByText('A suggestion needs 7 days')).toBeOnTheScreen();
   expect(screen.getByText(/^4 days to go/)).toBeOnTheScreen();
   expect(screen.getByText('3 of 4 completed · 1 left today')).toBeOnTheScreen();
 });
@@ -54,7 +56,7 @@ it('shows a suggestion and all three labels for the demo seed', async () => {
 it("opens Routine detail with the label of an earlier period's row", async () => {
   await openInsights('xxxxxxx xxx.... xxxxxxx', '2027-03-21T20:00');
   await press('Previous week');
-  await press(/Stretch.*Slipping/);
+  await press(/^Stretch, Slipping/);
   await screen.findByRole('button', { name: 'Back' });
   expect(await screen.findByText('Slipping')).toBeOnTheScreen();
 });

@@ -30,6 +30,7 @@ export function BarChart({ kind, bars, selectedIndex, onSelect }: BarChartProps)
   const today = useToday();
   const { getAxisLabel, getBarAccessibilityLabel } = useChartLabels(kind);
   const [width, setWidth] = useState(0);
+  const [hasDragged, setHasDragged] = useState(false);
   const columnWidth = width / bars.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   // The first and last bars touch the edges, so that they align with the text above.
@@ -39,6 +40,7 @@ export function BarChart({ kind, bars, selectedIndex, onSelect }: BarChartProps)
   const dragGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
     .runOnJS(true)
+    .onStart(() => setHasDragged(true))
     .onUpdate(({ x }) => {
       const index = Math.floor(x / columnWidth);
       const bar = bars[index];
@@ -85,7 +87,11 @@ export function BarChart({ kind, bars, selectedIndex, onSelect }: BarChartProps)
             key={bar.range.start}
             aria-label={getBarAccessibilityLabel(bar)}
             disabled={bar.range.start > today}
-            onPress={() => onSelect(index === selectedIndex ? null : index)}
+            onPressIn={() => setHasDragged(false)}
+            onPress={() => {
+              // The release that ends a drag is not a tap on the bar where it began.
+              if (!hasDragged) onSelect(index === selectedIndex ? null : index);
+            }}
             style={styles.column}
           />
         ))}

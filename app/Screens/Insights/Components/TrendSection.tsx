@@ -17,13 +17,16 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 const MIN_INLINE_BADGE_WIDTH = 350;
 
 function TrendRow({ routine, trend, period }: RoutineTrend & { period: Period }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { getRatesLabel } = useTrendLabels();
+  const rates = getRatesLabel(trend);
   const { width, fontScale } = useWindowDimensions();
   const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
   const badge = <TrendBadge label={trend.label} />;
   return (
     <Touchable
+      aria-label={t('insights.trends.row', { name: routine.name, label: t(`trend.${trend.label}`), rates })}
       style={styles.row}
       onPress={() =>
         navigation.navigate('RoutineDetail', { routineId: routine.id, trendPeriod: period })
@@ -35,7 +38,7 @@ function TrendRow({ routine, trend, period }: RoutineTrend & { period: Period })
           {routine.name}
         </Text>
         <Text variant="caption" isMuted>
-          {getRatesLabel(trend)}
+          {rates}
         </Text>
         {!isBadgeInline && <Row style={styles.stackedBadge}>{badge}</Row>}
       </Column>
