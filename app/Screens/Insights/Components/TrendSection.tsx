@@ -26,7 +26,11 @@ function TrendRow({ routine, trend, period }: RoutineTrend & { period: Period })
   const badge = <TrendBadge label={trend.label} />;
   return (
     <Touchable
-      aria-label={t('insights.trends.row', { name: routine.name, label: t(`trend.${trend.label}`), rates })}
+      aria-label={t('insights.trends.row', {
+        name: routine.name,
+        label: t(`trend.${trend.label}`),
+        rates,
+      })}
       style={styles.row}
       onPress={() =>
         navigation.navigate('RoutineDetail', { routineId: routine.id, trendPeriod: period })
