@@ -1,13 +1,12 @@
-import type { Collection, DateString, Occurrence } from '@Types/entities';
-import { and, count, eq, gte, isNotNull, isNull, ne, not, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import type { Collection } from '@Types/entities';
+import { and, count, eq, isNotNull, isNull, not, sql } from 'drizzle-orm';
 
 import type { Reader, Transaction } from './database';
-import { occurrences, syncedTables } from './schema';
+import { syncedTables } from './schema';
 import { isOneOf, type StoredRow } from './storedRows';
 
 /** A literal, because SQLite matches the partial index only against the same expression. */
-export const IS_DIRTY = sql`dirty = 1`;
+const IS_DIRTY = sql`dirty = 1`;
 
 /** Dirty rows that the server has not rejected. */
 export async function listQueuedRows<C extends Collection>(
@@ -83,34 +82,4 @@ export async function eraseSyncedRows(
   const table = syncedTables[collection];
   await orm.delete(table).where(and(isOneOf(table.id, ids), not(table.dirty)));
   change.topics.add(collection);
-}
-
-/**
- * Originals that changed to another status after their pending makeup, dated `start` or later, was
- * written. An older original is excluded: the row that says `moved` may be on a later page.
- */
-export async function listOriginalsChangedSinceMove(
-  { orm }: Reader,
-  routineIds: readonly string[],
-  start: DateString,
-): Promise<Occurrence[]> {
-  const makeups = alias(occurrences, 'makeups');
-  const rows = await orm
-    .select({ original: occurrences })
-    .from(makeups)
-    .crossJoin(occurrences)
-    .where(
-      and(
-        isOneOf(makeups.routineId, routineIds),
-        gte(makeups.date, start),
-        eq(makeups.status, 'unsettled'),
-        not(makeups.deleted),
-        eq(occurrences.routineId, makeups.routineId),
-        eq(occurrences.date, makeups.originalDate),
-        not(occurrences.isMakeup),
-        ne(occurrences.status, 'moved'),
-        gte(occurrences.updatedAt, makeups.updatedAt),
-      ),
-    );
-  return rows.map(({ original }) => original);
 }

@@ -1,23 +1,12 @@
 import type { Transaction } from '@Database/database';
-import { deleteObsoleteMakeups } from '@Database/makeupRepository';
 import { getStoredRowsById, upsertStoredRows } from '@Database/storedRows';
-import {
-  eraseSyncedRows,
-  listOriginalsChangedSinceMove,
-  markRowFailed,
-  markRowsSynced,
-} from '@Database/syncQueueRepository';
+import { eraseSyncedRows, markRowFailed, markRowsSynced } from '@Database/syncQueueRepository';
 import { groupBy } from '@Domain/arrays';
-import { getEarlierDate } from '@Domain/dates';
 import type { ApiSchemas } from '@Types/account';
-import {
-  type Collection,
-  COLLECTIONS,
-  type EntityByCollection,
-  type Occurrence,
-} from '@Types/entities';
+import { type Collection, COLLECTIONS, type EntityByCollection } from '@Types/entities';
 
 import type { QueuedRow } from './pushBatch';
+import { reconcileMakeups } from './reconcileMakeups';
 
 /**
  * A restored row has its backup's `updatedAt`, so it loses to the tombstone that it is meant to undo.
@@ -89,15 +78,6 @@ async function applyPulledRows<C extends Collection>(
   await upsertStoredRows(transaction, collection, rows);
 }
 
-/** Either row of a move can be the pulled one: the original or its makeup. */
-async function reconcileMakeups(transaction: Transaction, pulledRows: readonly Occurrence[]) {
-  if (pulledRows.length === 0) return;
-  const routineIds = [...new Set(pulledRows.map(({ routineId }) => routineId))];
-  const start = pulledRows.map(({ date }) => date).reduce(getEarlierDate);
-  const originals = await listOriginalsChangedSinceMove(transaction, routineIds, start);
-  await deleteObsoleteMakeups(transaction, originals);
-}
-
 /**
  * The acknowledgement precedes the pulled rows. It makes the pushed rows clean, so the server's version of one
  * that lost, was clamped or is purged then replaces it.
@@ -118,5 +98,5 @@ export async function applyResponse(
     const ids = rows.map(({ id }) => id);
     await eraseSyncedRows(transaction, collection, ids);
   }
-  await reconcileMakeups(transaction, changes.occurrences);
+  await reconcileMakeups(transaction, changes);
 }

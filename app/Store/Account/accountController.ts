@@ -17,10 +17,7 @@ export type AccountController = ReturnType<typeof createAccountController>;
 /** `unconfirmed`: no response arrived, so the server may have deleted the account. */
 export type AccountDeletionResult = 'deleted' | 'failed' | 'unconfirmed';
 
-export function createAccountController(
-  core: CoreRuntime,
-  reminders: EraseContext['reminders'] = { cancelAll: () => Promise.resolve() },
-) {
+export function createAccountController(core: CoreRuntime, reminders: EraseContext['reminders']) {
   const { services, settingsStore } = core;
   const context = { ...core, reminders };
   const store = createAccountStore(settingsStore.getState().mode === 'cloud');
@@ -75,10 +72,11 @@ export function createAccountController(
         services.tokenStorage.clear().catch(services.reportError);
       }
       purgeLocalData(core).catch(services.reportError);
+      engine.resume();
       const stopTriggers = startSyncTriggers(core, engine, store);
       return () => {
         stopTriggers();
-        sessions.closeSession();
+        engine.pause();
       };
     },
   };
