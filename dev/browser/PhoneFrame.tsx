@@ -16,5 +16,5 @@ export function PhoneFrame({ children }: PropsWithChildren) {
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: '#D9D6D2' },
   screen: { width: '100%', height: '100%', overflow: 'hidden' },
-  frame: { width: 390, maxHeight: 844, borderRadius: 28, boxShadow: '0 12px 48px #0003' },
+  frame: { width: 390, maxHeight: 844, borderRadius: 16, boxShadow: '0 12px 48px #0003' },
 });

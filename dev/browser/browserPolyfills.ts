@@ -15,9 +15,18 @@ function installBackHandler() {
   });
 }
 
+/** react-native-progress animates an SVG, which passes the native-only `collapsable` to the DOM. */
+function ignoreCollapsableWarning() {
+  const logError = console.error;
+  console.error = (...details: unknown[]) => {
+    if (!details.includes('collapsable')) logError(...details);
+  };
+}
+
 /** Adds the React Native APIs that react-native-web lacks. */
 export function installBrowserPolyfills(): void {
   installBackHandler();
+  ignoreCollapsableWarning();
   // Without a deadline, lists wait for an idle callback that Chromium skips while scrolling.
   // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web still uses it.
   InteractionManager.setDeadline(16);
