@@ -73,6 +73,13 @@ describe('with 1,000 days of history', () => {
     expect(device.sqlite.readRowCount).toBeLessThan(20);
   });
 
+  it('uses the checkpoint for a date in the last week', async () => {
+    const device = await createDevice(unbroken);
+    await device.loadCurrent(today);
+    expect(await device.loadCurrent(addDays(today, -7))).toBe(994);
+    expect(device.sqlite.readRowCount).toBeLessThan(20);
+  });
+
   it('keeps the checkpoint when a day of the last week is settled', async () => {
     const device = await createDevice(unbroken);
     await device.loadCurrent(today);

@@ -74,7 +74,10 @@ async function buildCheckpoint(
   return { ...key, currentStreak: streak.currentStreak, bestStreak };
 }
 
-/** The checkpoint of each routine at `request.date`. Missing ones are calculated and stored. */
+/**
+ * For each routine, a checkpoint from `request.date` on. Missing ones are calculated and stored. A
+ * later one is kept: the missed-day card asks for the streak on a past date.
+ */
 async function loadCheckpoints(
   reader: Reader,
   routineIds: readonly string[],
@@ -82,13 +85,13 @@ async function loadCheckpoints(
 ): Promise<Map<string, StreakCheckpoint>> {
   const usable = (await listStreakCheckpoints(reader)).filter(
     ({ date, bestStreak }) =>
-      date <= request.date && (bestStreak !== null || !request.needsBestStreak),
+      date < request.today && (bestStreak !== null || !request.needsBestStreak),
   );
   const checkpoints = new Map(usable.map((checkpoint) => [checkpoint.routineId, checkpoint]));
   const rebuilt: StreakCheckpoint[] = [];
   for (const routineId of routineIds) {
     const earlier = checkpoints.get(routineId);
-    if (earlier?.date === request.date) continue;
+    if (earlier && earlier.date >= request.date) continue;
     // The caller's copy may be outdated, and the cache must follow the stored routine.
     const routine = await findRoutine(reader, routineId);
     if (!routine) continue;
@@ -114,9 +117,12 @@ async function loadStreakEntries(
   const recentRows = await listStreakRows(reader, routineIds, interval);
   const rowsByRoutineId = groupBy(recentRows, (row) => row.routineId);
   return routines.map((routine) => {
-    const initial = toStreak(checkpoints.get(routine.id));
+    const checkpoint = checkpoints.get(routine.id);
     const rows = rowsByRoutineId.get(routine.id) ?? [];
-    const { currentStreak, bestStreak } = advanceStreak(initial, routine, rows, interval);
+    const { currentStreak, bestStreak } = advanceStreak(toStreak(checkpoint), routine, rows, {
+      ...interval,
+      after: checkpoint?.date ?? date,
+    });
     return [routine.id, { currentStreak, bestStreak }];
   });
 }

@@ -91,6 +91,7 @@ export function BarChart({ kind, bars, selectedIndex, onSelect }: BarChartProps)
             onPress={() => {
               // The release that ends a drag is not a tap on the bar where it began.
               if (!hasDragged) onSelect(index === selectedIndex ? null : index);
+              setHasDragged(false);
             }}
             style={styles.column}
           />
