@@ -1,11 +1,9 @@
 import { EVENT_REMINDER_OFFSETS } from '@Constants/limits';
+import { MINUTES_PER_DAY, UNTIMED_EVENT_REMINDER_TIME } from '@Domain/reminders';
 import type { CalendarEvent } from '@Types/entities';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from './useFormatter';
-
-const DAY_MINUTES = 1440;
-const UNTIMED_REMINDER_TIME = '09:00';
 
 /** Returns a function that describes when an event reminds, such as "1 hour before". */
 export function useReminderOffsetLabel() {
@@ -15,8 +13,8 @@ export function useReminderOffsetLabel() {
   return ({ time, reminderOffsetMin }: Pick<CalendarEvent, 'time' | 'reminderOffsetMin'>) => {
     if (reminderOffsetMin === null) return t('events.noReminder');
     if (time === null) {
-      const key = reminderOffsetMin >= DAY_MINUTES ? 'events.dayBeforeAt' : 'events.sameDayAt';
-      return t(key, { time: formatTime(UNTIMED_REMINDER_TIME) });
+      const key = reminderOffsetMin >= MINUTES_PER_DAY ? 'events.dayBeforeAt' : 'events.sameDayAt';
+      return t(key, { time: formatTime(UNTIMED_EVENT_REMINDER_TIME) });
     }
     const knownOffset = EVENT_REMINDER_OFFSETS.find((offset) => offset === reminderOffsetMin);
     return knownOffset === undefined
