@@ -31,7 +31,7 @@ export function PickerField({ label, mode, value, detail, onChange }: PickerFiel
     <>
       <Touchable
         aria-label={label}
-        aria-valuetext={detail === undefined ? valueLabel : formatList([valueLabel, detail])}
+        accessibilityValue={{ text: formatList(detail ? [valueLabel, detail] : [valueLabel]) }}
         style={styles.field}
         onPress={() => openPicker({ title: label, mode, value, onPick: onChange })}
       >

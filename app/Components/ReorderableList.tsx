@@ -52,7 +52,7 @@ interface ReorderableListProps<Item> extends Pick<
 
 interface RowProps<Item> extends RenderItemParams<Item> {
   renderItem: ReorderableListProps<Item>['renderItem'];
-  moveItem: (fromIndex: number, toIndex: number) => void;
+  moveItem: (index: number, offset: number) => void;
 }
 
 interface DroppedOrder {
@@ -76,8 +76,8 @@ function ReorderableRow<Item>(props: RowProps<Item>) {
       onAccessibilityAction({ nativeEvent: { actionName } }) {
         const index = getIndex();
         if (index === undefined) return;
-        if (actionName === 'moveUp') moveItem(index, index - 1);
-        if (actionName === 'moveDown') moveItem(index, index + 1);
+        if (actionName === 'moveUp') moveItem(index, -1);
+        if (actionName === 'moveDown') moveItem(index, 1);
       },
     }),
     [drag, getIndex, moveItem, t],
@@ -122,12 +122,18 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
     setDroppedOrder((order) => (order && isSaved ? { ...order, isSaved } : null));
   }
 
-  const saveMoveRef = useRef(saveMove);
+  function moveByOffset(index: number, offset: number) {
+    const toIndex = index + offset;
+    if (toIndex >= minIndex && toIndex < items.length) void saveMove(index, toIndex);
+  }
+
+  // Rows receive a callback with a stable identity, so that they do not render with the list.
+  const moveByOffsetRef = useRef(moveByOffset);
   useLayoutEffect(() => {
-    saveMoveRef.current = saveMove;
+    moveByOffsetRef.current = moveByOffset;
   });
   const moveItem = useCallback(
-    (fromIndex: number, toIndex: number) => void saveMoveRef.current(fromIndex, toIndex),
+    (index: number, offset: number) => moveByOffsetRef.current(index, offset),
     [],
   );
   const renderRow = useCallback(
@@ -146,7 +152,7 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
       containerStyle={styles.list}
       style={styles.list}
       onDragBegin={() => haptics.play('dragStart')}
-      onDragEnd={({ from, to }) => moveItem(from, to)}
+      onDragEnd={({ from, to }) => void saveMove(from, to)}
       {...listProps}
     />
   );

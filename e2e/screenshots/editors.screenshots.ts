@@ -96,7 +96,7 @@ for (const { options, width, labels } of VARIANTS) {
     await page.setViewportSize({ width, height: 844 });
     await openApp(page, { seed: 'demo', ...options });
     await clickButton(page, labels.list);
-    await clickButton(page, /^Strength/);
+    await clickButton(page, /^Strength.*18:30$/);
     await page.getByLabel(labels.name, { exact: true }).fill(LONG_NAME);
     await capture('routine-editor');
     await clickButton(page, labels.save);

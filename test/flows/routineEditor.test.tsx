@@ -87,7 +87,7 @@ it('shows an error after a failed write, and keeps the input for a retry', async
 
 it('asks before closing with unsaved changes', async () => {
   const runtime = await openRoutine();
-  await enterText('Name', 'Yoga');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Yoga'));
 
   await press('Close');
   await press('Keep editing');

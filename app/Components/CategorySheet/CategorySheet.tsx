@@ -103,7 +103,6 @@ export function CategorySheet(props: PropsWithChildren<CategorySheetProps>) {
         name="name"
         label={t('categories.name')}
         lengthLimit={MAX_LENGTH.categoryName}
-        autoFocus={!category}
         returnKeyType="done"
       />
       {suggestions.length > 0 && (

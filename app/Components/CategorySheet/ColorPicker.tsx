@@ -19,7 +19,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
   const { colors, tints } = useTheme();
   return (
     <FormSection title={t('categories.color')}>
-      <Row role="radiogroup" justify="space-between">
+      <Row role="radiogroup" aria-label={t('categories.color')} justify="space-between">
         {CATEGORY_COLORS.map((color) => (
           <Touchable
             key={color}

@@ -26,7 +26,7 @@ export function ReminderOffsetField({ control }: { control: Control<EventInput> 
 
   return (
     <FormSection title={t('eventEditor.reminder')}>
-      <Row role="radiogroup" gap="sm" isWrapping>
+      <Row role="radiogroup" aria-label={t('eventEditor.reminder')} gap="sm" isWrapping>
         {options.map(({ offset, label }) => (
           <Chip
             key={label}

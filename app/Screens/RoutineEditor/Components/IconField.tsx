@@ -29,7 +29,7 @@ export function IconField({ control }: { control: Control<RoutineInput> }) {
     <>
       <Touchable
         aria-label={t('routineEditor.chooseIcon')}
-        aria-valuetext={t(`icons.${selectedName}`)}
+        accessibilityValue={{ text: t(`icons.${selectedName}`) }}
         onPress={() => {
           Keyboard.dismiss();
           setIsPickerOpen(true);
@@ -57,7 +57,7 @@ export function IconField({ control }: { control: Control<RoutineInput> }) {
               >
                 <RoutineIcon
                   routine={{ iconName, tint }}
-                  size={50}
+                  size={52}
                   isSolid={iconName === selectedName}
                 />
               </Touchable>

@@ -63,7 +63,7 @@ export function RepeatField({ control, hasHistory }: RepeatFieldProps) {
       />
       {repeatType.value === 'weekdays' && (
         <>
-          <Row justify="space-between" style={styles.weekdays}>
+          <Row style={styles.weekdays}>
             {WEEKDAYS_FROM_MONDAY.map(renderWeekday)}
           </Row>
           <FieldError message={fieldState.error?.message} />
@@ -79,11 +79,16 @@ export function RepeatField({ control, hasHistory }: RepeatFieldProps) {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  // The row extends into the screen margin, so that seven full-size targets fit in 320 points.
-  weekdays: { marginHorizontal: -10, paddingTop: SPACING.xs },
+  // The row extends into the screen margin, so that the outer circles align with the other fields.
+  weekdays: {
+    alignSelf: 'center',
+    width: '102%',
+    minWidth: WEEKDAYS_FROM_MONDAY.length * MIN_TOUCH_SIZE,
+    paddingTop: SPACING.xs,
+  },
   weekday: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   circle: {
-    width: '86%',
+    width: '85%',
     maxWidth: MIN_TOUCH_SIZE,
     aspectRatio: 1,
     alignItems: 'center',

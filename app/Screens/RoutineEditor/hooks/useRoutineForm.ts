@@ -75,7 +75,6 @@ export function useRoutineForm({ routine, isDeleted = false, preset }: RoutineFo
         await updateRoutine(runtime, routine.id, createPatch(initialInput, input));
       } else {
         await addRoutine(runtime, input);
-        if (routine) removeDetailScreens(routine.id);
         if (!includesWeekday(input, getWeekday(today))) {
           showToast({ kind: 'success', message: t('routineEditor.addedForLater') });
         }
