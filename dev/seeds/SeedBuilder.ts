@@ -8,7 +8,10 @@ import type {
   DateString,
   EntityCollections,
   Occurrence,
+  OccurrenceStatus,
+  Resolution,
   Routine,
+  Timestamp,
   TimeString,
 } from '@Types/entities';
 
@@ -18,11 +21,18 @@ type RoutineFields = Pick<
   Routine,
   'name' | 'iconName' | 'categoryId' | 'weekdays' | 'reminderTime' | 'createdAt'
 >;
+type OccurrenceFields = Pick<Occurrence, 'status'> &
+  Partial<Pick<Occurrence, 'movedToDate' | 'originalDate'>>;
 type CompletionFields = Partial<Pick<CompletionRecord, 'note' | 'photoRemoteKey'>> & {
   time: TimeString;
   originalDate?: DateString;
 };
 type EventFields = Pick<CalendarEvent, 'title' | 'date'> & Partial<CalendarEvent>;
+
+const RESOLUTION_BY_STATUS: Partial<Record<OccurrenceStatus, Resolution>> = {
+  missed: 'pickup',
+  moved: 'moved',
+};
 
 /** Collects rows in the shape that the store actions write. */
 export class SeedBuilder {
@@ -33,13 +43,13 @@ export class SeedBuilder {
     records: [],
     events: [],
   };
-  private readonly syncedFields: { updatedAt: string; deleted: boolean };
+  private readonly updatedAt: Timestamp;
 
   constructor(
     private readonly random: Random,
     today: DateString,
   ) {
-    this.syncedFields = { updatedAt: `${addDays(today, -1)}T00:00:00.000Z`, deleted: false };
+    this.updatedAt = `${addDays(today, -1)}T00:00:00.000Z`;
   }
 
   addCategory(fields: Pick<Category, 'name' | 'color'>): Category {
@@ -63,21 +73,22 @@ export class SeedBuilder {
     return routine;
   }
 
-  addOccurrence(
-    routine: Routine,
-    date: DateString,
-    fields: Pick<Occurrence, 'status'> & Partial<Occurrence>,
-  ): Occurrence {
-    const originalDate = fields.originalDate ?? null;
-    const key = { routineId: routine.id, date, isMakeup: originalDate !== null, originalDate };
+  // Occurrences and records are built without object spread, which is slow at 270,000 rows.
+  addOccurrence(routine: Routine, date: DateString, fields: OccurrenceFields): Occurrence {
+    const { status, movedToDate = null, originalDate = null } = fields;
+    const isMakeup = originalDate !== null;
     const occurrence: Occurrence = {
-      id: getOccurrenceId(key),
-      ...this.syncedFields,
-      resolution: fields.status === 'missed' ? 'pickup' : null,
-      movedToDate: null,
+      id: getOccurrenceId({ routineId: routine.id, date, isMakeup, originalDate }),
+      updatedAt: this.updatedAt,
+      deleted: false,
+      routineId: routine.id,
+      date,
+      status,
+      resolution: RESOLUTION_BY_STATUS[status] ?? null,
+      movedToDate,
+      isMakeup,
+      originalDate,
       promptedAt: null,
-      ...fields,
-      ...key,
     };
     this.rows.occurrences.push(occurrence);
     return occurrence;
@@ -88,7 +99,9 @@ export class SeedBuilder {
     const { time, originalDate, note = null, photoRemoteKey = null } = fields;
     const occurrence = this.addOccurrence(routine, date, { status: 'done', originalDate });
     this.rows.records.push({
-      ...this.createEntity(),
+      id: this.random.createUuid(),
+      updatedAt: this.updatedAt,
+      deleted: false,
       occurrenceId: occurrence.id,
       note,
       photoRemoteKey,
@@ -102,6 +115,6 @@ export class SeedBuilder {
   }
 
   private createEntity() {
-    return { id: this.random.createUuid(), ...this.syncedFields };
+    return { id: this.random.createUuid(), updatedAt: this.updatedAt, deleted: false };
   }
 }

@@ -46,7 +46,7 @@ function addHistory(
       builder.addCompletion(routine, date, { time, note, photoRemoteKey });
     } else if (status === 'moved') {
       const movedToDate = addDays(date, 1);
-      builder.addOccurrence(routine, date, { status, resolution: 'moved', movedToDate });
+      builder.addOccurrence(routine, date, { status, movedToDate });
       builder.addCompletion(routine, movedToDate, { time, originalDate: date });
     } else if (status !== 'unsettled') {
       builder.addOccurrence(routine, date, { status });
