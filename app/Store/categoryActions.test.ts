@@ -62,3 +62,15 @@ it("moves a deleted category's routines to the end of Uncategorized, in order", 
     routines: ['C', 'A', 'B'].map((name) => ({ name, categoryId: null })),
   });
 });
+
+it('stamps an uncategorized routine so that an edit on another device wins', async () => {
+  const rows = { categories: [morning], routines: [createRoutine({ categoryId: morning.id })] };
+  const runtime = await createTestRuntime({ ...rows, now: '2027-03-15T08:00' });
+  runtime.services.clock.setNow('2027-03-15T20:00');
+
+  await deleteCategory(runtime, morning.id, { shouldUncategorize: true });
+
+  expect(await readRows(runtime, 'routines')).toMatchObject([
+    { updatedAt: '2027-03-15T08:00:00.001Z' },
+  ]);
+});

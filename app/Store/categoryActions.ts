@@ -8,6 +8,8 @@ import { getNextSortIndex, planMove } from '@Domain/ordering';
 import type { ActionContext } from '@Services/services';
 import type { Category } from '@Types/entities';
 
+import { saveReorderedRows } from './saveReorderedRows';
+
 function getCategory(categories: readonly Category[], categoryId: string): Category {
   const category = categories.find(({ id }) => id === categoryId);
   if (!category) throw new Error(`categoryId ${categoryId} names no live category`);
@@ -57,7 +59,7 @@ export function moveCategory(
   return database.write(async (transaction) => {
     const categories = await listCategories(transaction);
     const changedRows = planMove(categories, getCategory(categories, categoryId), afterCategoryId);
-    await saveRows(transaction, 'categories', changedRows);
+    await saveReorderedRows(transaction, 'categories', changedRows, categoryId);
   });
 }
 
@@ -84,7 +86,8 @@ export function deleteCategory(
       categoryId: null,
       sortIndex: firstSortIndex + index * SORT_INDEX_GAP,
     }));
-    await saveRows(transaction, 'routines', movedRoutines);
+    // If another device's edit wins, its routine names a deleted category and is uncategorized too.
+    await saveRows(transaction, 'routines', movedRoutines, { yieldsToOtherDevices: true });
     await saveRows(transaction, 'categories', [{ ...category, deleted: true }]);
   });
 }

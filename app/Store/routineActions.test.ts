@@ -116,6 +116,20 @@ describe('updateRoutine', () => {
     const tombstones = (await readRows(runtime, 'occurrences')).filter(({ deleted }) => deleted);
     expect(tombstones.map((row) => row.originalDate).sort()).toEqual(['2027-03-10', '2027-03-12']);
   });
+
+  it("stamps a makeup's tombstone so that a completion on another device wins", async () => {
+    const occurrences = [
+      createOccurrence(routine, '2027-03-15', { originalDate: '2027-03-12', status: 'unsettled' }),
+    ];
+    const runtime = await createTestRuntime({ now: NOW, routines: [routine], occurrences });
+    runtime.services.clock.setNow('2027-03-15T20:00');
+
+    await updateRoutine(runtime, routine.id, { active: false });
+
+    expect(await readRows(runtime, 'occurrences')).toMatchObject([
+      { deleted: true, updatedAt: '2027-03-15T08:00:00.001Z' },
+    ]);
+  });
 });
 
 it('tombstones only the routine on deletion', async () => {
@@ -147,6 +161,21 @@ describe('ordering', () => {
     expect(await readRows(runtime, 'routines')).toEqual(
       expect.arrayContaining(rowsBefore.filter(({ id }) => id !== orphan.id)),
     );
+  });
+
+  it('stamps a renumbered row so that an edit on another device wins', async () => {
+    const routines = [first, { ...second, sortIndex: first.sortIndex + 1 }, orphan];
+    const runtime = await createTestRuntime({ ...rows, now: NOW, routines });
+    runtime.services.clock.setNow('2027-03-15T20:00');
+
+    const move = { routineId: orphan.id, categoryId: category.id, afterRoutineId: first.id };
+    await moveRoutine(runtime, move);
+
+    expect((await runtime.database.read(loadRoutineCatalog)).routines).toMatchObject([
+      { name: 'A' },
+      { name: 'C', updatedAt: '2027-03-15T20:00:00.000Z' },
+      { name: 'B', updatedAt: '2027-03-15T08:00:00.001Z' },
+    ]);
   });
 
   it('treats a routine of an unknown category as uncategorized', async () => {

@@ -15,6 +15,7 @@ import type { ActionContext } from '@Services/services';
 import type { DateString, Routine } from '@Types/entities';
 
 import { loadRoutineCatalog } from './routineQueries';
+import { saveReorderedRows } from './saveReorderedRows';
 
 const MAX_DATE = '9999-12-31';
 
@@ -40,7 +41,8 @@ async function deletePendingMakeups(
   const tombstones = rows
     .filter(({ isMakeup, status }) => isMakeup && status === 'unsettled')
     .map((makeup) => ({ ...makeup, deleted: true }));
-  await saveRows(transaction, 'occurrences', tombstones);
+  // Another device may have completed the makeup while it was offline.
+  await saveRows(transaction, 'occurrences', tombstones, { yieldsToOtherDevices: true });
 }
 
 /** Adds a routine at the end of its category, due from today. Resolves to its ID. */
@@ -119,6 +121,6 @@ export function moveRoutine(
     const { routines } = await loadRoutineCatalog(transaction);
     const siblings = routines.filter(({ category }) => (category?.id ?? null) === categoryId);
     const changedRows = planMove<Routine>(siblings, { ...routine, categoryId }, afterRoutineId);
-    await saveRows(transaction, 'routines', changedRows);
+    await saveReorderedRows(transaction, 'routines', changedRows, routineId);
   });
 }
