@@ -10,6 +10,9 @@ import { generateDemoSeed } from './demoSeed';
 import { drawPhoto } from './drawPhoto';
 import { generateLargeSeed } from './largeSeed';
 
+const PAGE_SIZE_BYTES = 65_536;
+const CACHE_SIZE_KIB = 200_000;
+
 const GENERATORS = new Map<string, (today: DateString) => EntityCollections>([
   ['demo', generateDemoSeed],
   ['large', generateLargeSeed],
@@ -23,6 +26,16 @@ async function isDatabaseEmpty({ orm }: Reader): Promise<boolean> {
   return true;
 }
 
+/**
+ * With SQLite's default page and cache sizes, the `large` seed makes so many small writes to a
+ * browser's file system that it takes minutes. A database in WAL mode keeps its page size.
+ */
+async function configureBulkInsert({ orm }: Reader): Promise<void> {
+  await orm.run(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
+  await orm.run('VACUUM');
+  await orm.run(`PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
+}
+
 /** Fills an empty database with the named seed. A database that has any row is left as it is. */
 export async function applySeed(
   { database, services }: ActionContext,
@@ -32,8 +45,9 @@ export async function applySeed(
   if (!generateSeed) {
     throw new Error(`seedName ${seedName} is not one of ${[...GENERATORS.keys()].join(', ')}`);
   }
+  if (!(await database.read(isDatabaseEmpty))) return;
+  if (seedName === 'large') await database.read(configureBulkInsert);
   await database.write(async (transaction) => {
-    if (!(await isDatabaseEmpty(transaction))) return;
     const rows = generateSeed(getLocalDate(transaction.now));
     for (const collection of COLLECTIONS) {
       await saveRows(transaction, collection, rows[collection]);

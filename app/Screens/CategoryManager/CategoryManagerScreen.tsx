@@ -50,7 +50,8 @@ export function CategoryManagerScreen() {
         <ReorderableList
           items={categories}
           getKey={({ id }) => id}
-          contentContainerStyle={contentStyle}
+          // A row that is dragged into top padding overlaps no other row, and would not move.
+          contentContainerStyle={[contentStyle, { paddingTop: 0 }]}
           onMove={saveMove}
           renderItem={({ item, ...dragState }) => (
             <CategoryRow
