@@ -18,7 +18,8 @@ import DraggableFlatList, {
 /** How long a dropped order outlives a save that leaves `items` in the same order. */
 const RELOAD_TIMEOUT_MS = 1000;
 const LONG_PRESS_DELAY_MS = 300;
-const ACTIVATION_DISTANCE = 10;
+/** Scrolling starts first while no row is lifted, and the drag starts first once one is. */
+const ACTIVATION_DISTANCE = { idle: 10, dragging: 1 };
 
 /** Spread on the row's `Touchable`. The object keeps its identity between renders. */
 export type DragProps = Pick<
@@ -93,6 +94,7 @@ function ReorderableRow<Item>(props: RowProps<Item>) {
 export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
   const { items, getKey, renderItem, minIndex = 0, onMove, ...listProps } = props;
   const { haptics } = useRuntime().services;
+  const [isDragging, setIsDragging] = useState(false);
   const [droppedOrder, setDroppedOrder] = useState<DroppedOrder | null>(null);
 
   // Without the dropped order, the row would jump back until the saved order has been reloaded.
@@ -148,10 +150,14 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
       data={visibleItems}
       keyExtractor={getKey}
       renderItem={renderRow}
-      activationDistance={ACTIVATION_DISTANCE}
+      activationDistance={isDragging ? ACTIVATION_DISTANCE.dragging : ACTIVATION_DISTANCE.idle}
       containerStyle={styles.list}
       style={styles.list}
-      onDragBegin={() => haptics.play('dragStart')}
+      onDragBegin={() => {
+        setIsDragging(true);
+        haptics.play('dragStart');
+      }}
+      onRelease={() => setIsDragging(false)}
       onDragEnd={({ from, to }) => void saveMove(from, to)}
       {...listProps}
     />

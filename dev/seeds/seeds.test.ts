@@ -49,9 +49,7 @@ describe('large seed', () => {
     const range = { start: '2027-02-16', end: '2027-03-17' };
 
     expect(routines).toHaveLength(8);
-    expect(occurrences).toHaveLength(
-      calculateCompletion(routines, [], range, THURSDAY).dueCount,
-    );
+    expect(occurrences).toHaveLength(calculateCompletion(routines, [], range, THURSDAY).dueCount);
   });
 });
 

@@ -63,9 +63,7 @@ export function RepeatField({ control, hasHistory }: RepeatFieldProps) {
       />
       {repeatType.value === 'weekdays' && (
         <>
-          <Row style={styles.weekdays}>
-            {WEEKDAYS_FROM_MONDAY.map(renderWeekday)}
-          </Row>
+          <Row style={styles.weekdays}>{WEEKDAYS_FROM_MONDAY.map(renderWeekday)}</Row>
           <FieldError message={fieldState.error?.message} />
         </>
       )}
