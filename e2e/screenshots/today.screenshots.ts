@@ -94,8 +94,13 @@ test('dark, in Japanese', async ({ page }) => {
 test('a 60-character name, narrow', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page);
-  await addRoutine(page, 'Practice the violin scales and two études before my commute!');
+  await addRoutine(page, 'Practice the violin scales and two études before the commute');
   await openApp(page, { now: NEXT_MORNING });
   await expect(page.getByText(/^How did Practice/)).toBeVisible();
+  await captureScreenshot(page, 'today-long-question-320');
+
+  await clickButton(page, 'Did it');
+  await expect(page.getByText('A fresh start')).toBeVisible();
+  await page.mouse.wheel(0, 400);
   await captureScreenshot(page, 'today-long-name-320');
 });

@@ -13,7 +13,7 @@ import { useDatabaseQuery } from '@Hooks/useDatabaseQuery';
 import { useDateLabels } from '@Hooks/useDateLabels';
 import { useFormatter } from '@Hooks/useFormatter';
 import { recoverableStreakQuery } from '@Store/missedDayQueries';
-import type { OccurrenceKey } from '@Types/entities';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
@@ -27,13 +27,17 @@ const ANSWERS = [
   { answer: 'rested', labelKey: 'missedDay.rested', variant: 'secondary' },
 ] as const;
 
-function useHint(occurrence: OccurrenceKey): string {
+function useHint({ occurrence, phase }: MissedDayPrompt): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { data: streak = 0 } = useDatabaseQuery(recoverableStreakQuery, {
+  const { data: latestStreak = 0 } = useDatabaseQuery(recoverableStreakQuery, {
     key: occurrence,
     today: useToday(),
   });
+  // The answer changes the streak while the card is still on screen.
+  const [streak, setStreak] = useState(latestStreak);
+  if (phase === 'asking' && streak !== latestStreak) setStreak(latestStreak);
+
   if (occurrence.originalDate !== null) {
     return t('today.row.makeup', { date: formatDate(occurrence.originalDate, 'weekdayShort') });
   }
@@ -47,7 +51,7 @@ export function MissedDayCard({ prompt }: { prompt: MissedDayPrompt }) {
   const { formatDate } = useFormatter();
   const { getDateLabel } = useDateLabels();
   const styles = useStyles();
-  const hint = useHint(occurrence);
+  const hint = useHint(prompt);
   const isDisabled = phase !== 'asking';
   const waitingCount = queuedCount + 1;
   const total = position + queuedCount;
@@ -62,7 +66,7 @@ export function MissedDayCard({ prompt }: { prompt: MissedDayPrompt }) {
         <Row gap="md" align="flex-start">
           <RoutineIcon routine={routine} />
           <Column flex={1} aria-live="polite">
-            <Text variant="caption" isMuted>
+            <Text variant="caption" isMuted style={styles.date}>
               {total > 1 ? t('missedDay.position', { date, index: position, total }) : date}
             </Text>
             <Text role="heading" variant="section">
@@ -115,7 +119,8 @@ export function MissedDayCard({ prompt }: { prompt: MissedDayPrompt }) {
 const useStyles = createStyleHook(({ colors }) => ({
   card: { padding: 14, borderWidth: 1.5, borderColor: colors.accent },
   content: { gap: SPACING.md },
-  dismiss: { margin: -SPACING.md, marginTop: -SPACING.sm, marginRight: -SPACING.sm },
-  answer: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.sm },
+  date: { marginRight: SPACING.xl },
+  dismiss: { position: 'absolute', top: -14, right: -SPACING.md },
+  answer: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.xs },
   restAll: { marginVertical: -6 },
 }));
