@@ -1,5 +1,6 @@
 import { IconButton } from '@Components/IconButton';
-import { Column } from '@Components/Layout';
+import { Button } from '@Components/Button';
+import { Column, Row } from '@Components/Layout';
 import { Screen } from '@Components/Screen';
 import { ScreenTitle } from '@Components/ScreenTitle';
 import { SegmentedControl } from '@Components/SegmentedControl';
@@ -57,11 +58,16 @@ export function CalendarScreen({ route }: BottomTabScreenProps<TabParamList, 'Ca
             <ScreenTitle
               title={t('calendar.title')}
               action={
-                <IconButton
+                <Row gap="sm">
+{mode === 'month' && selectedDate !== null && (
+<Button label={t('common.today')} aria-label={t('calendar.backToToday')} variant="soft" isCompact onPress={() => setSelectedDate(null)} />
+)}
+<IconButton
                   icon="search"
                   label={t('journal.search')}
                   onPress={() => setMode('search')}
                 />
+</Row>
               }
             />
             <SegmentedControl

@@ -1,5 +1,5 @@
 import { Card } from '@Components/Card';
-import { Column } from '@Components/Layout';
+ import { Column } from '@Components/Layout';
 import { PhotoPlaceholder } from '@Components/Photo';
 import { SystemBars } from '@Components/SystemBars';
 import { FIXED_COLORS } from '@Constants/theme';
@@ -82,9 +82,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
         </View>
       </GestureDetector>
       {areControlsVisible && (
-        <Animated.View style={[StyleSheet.absoluteFill, styles.controls, fadeStyle]}>
-          <ViewerControls title={title} caption={caption} onClose={close} />
-        </Animated.View>
+        <ViewerControls title={title} caption={caption} style={fadeStyle} onClose={close} />
       )}
     </Column>
   );
@@ -95,5 +93,4 @@ const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   photo: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   placeholder: { width: 260, height: 180 },
-  controls: { justifyContent: 'space-between', pointerEvents: 'box-none' },
 });

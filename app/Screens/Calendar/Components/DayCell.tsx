@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 const MAX_DOT_COUNT = 4;
-const MARKER_SIZE = 11;
+const MARKER_SIZE = 10;
 const NARROW_WINDOW_WIDTH = 350;
 
 interface DayCellProps {
@@ -81,7 +81,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
 });
 
 const useStyles = createStyleHook(({ colors, tints }) => ({
-  cell: { alignItems: 'center' },
+  cell: { alignItems: 'center', paddingBottom: 3 },
   today: { borderRadius: RADIUS.pill, backgroundColor: colors.accentSoft },
   markers: { height: MARKER_SIZE, gap: 2 },
   dot: { width: 5, height: 5, borderRadius: RADIUS.pill, backgroundColor: tints.blue.solid },

@@ -4,7 +4,6 @@ import { Row } from '@Components/Layout';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
-import { useTheme } from '@Contexts/ThemeProvider';
 import { useFormatter } from '@Hooks/useFormatter';
 import { capitalize } from '@Locales/formatter';
 import type { DateRange } from '@Types/entities';
@@ -15,16 +14,13 @@ interface MonthHeaderProps {
   month: DateRange;
   onOpenPicker: () => void;
   onShift: (offset: number) => void;
-  /** Undefined while today is selected. */
-  onSelectToday?: () => void;
 }
 
-export function MonthHeader({ month, onOpenPicker, onShift, onSelectToday }: MonthHeaderProps) {
+export function MonthHeader({ month, onOpenPicker, onShift }: MonthHeaderProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const title = capitalize(useFormatter().formatDate(month.start, 'monthYear'));
   return (
-    <Row gap="xs" style={styles.header}>
+    <Row gap="sm" style={styles.header}>
       <Touchable
         aria-label={title}
         accessibilityHint={t('calendar.chooseMonth')}
@@ -36,15 +32,6 @@ export function MonthHeader({ month, onOpenPicker, onShift, onSelectToday }: Mon
         </Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>
-      {onSelectToday && (
-        <IconButton
-          icon="today-outline"
-          label={t('calendar.backToToday')}
-          color={colors.accent}
-          style={{ backgroundColor: colors.accentSoft }}
-          onPress={onSelectToday}
-        />
-      )}
       <IconButton
         icon="chevron-back"
         label={t('calendar.previousMonth')}

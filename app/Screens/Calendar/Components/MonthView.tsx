@@ -43,11 +43,10 @@ export function MonthView({ selectedDate, onSelectDate }: MonthViewProps) {
       ) : (
         <>
           <Card isLarge style={styles.card}>
-            <MonthHeader
+            <MonthHeader 
               month={month}
               onOpenPicker={() => setIsPickerOpen(true)}
               onShift={shiftMonth}
-              onSelectToday={date === today ? undefined : () => selectDate(today)}
             />
             <SwipeArea onSwipe={shiftMonth}>
               <MonthGrid

@@ -11,6 +11,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { getMaxOffset, getZoomedOffset, type Point, type Size } from '../zoomGeometry';
 
 const MAX_SCALE = 5;
+/** Below this the photo looks unzoomed, and the gestures treat it so. */
+const MIN_ZOOMED_SCALE = 1.1;
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 12;
 const CLOSE_DISTANCE = 120;
@@ -51,17 +53,15 @@ export function useZoomGestures({ viewport, fitted, onTap, onClose }: ZoomOption
   }
 
   const pinch = Gesture.Pinch()
-    .withTestId('photoPinch')
     .onChange(({ focalX, focalY, scaleChange }) => {
       isClosingDrag.set(false);
       zoomAt({ x: focalX, y: focalY }, clamp(scale.get() * scaleChange, 1, MAX_SCALE), false);
     });
 
   const pan = Gesture.Pan()
-    .withTestId('photoPan')
     .averageTouches(true)
     .onStart(({ numberOfPointers }) => {
-      isClosingDrag.set(numberOfPointers === 1 && scale.get() === 1);
+      isClosingDrag.set(numberOfPointers === 1 && scale.get() < MIN_ZOOMED_SCALE);
     })
     .onChange(({ changeX, changeY, translationY }) => {
       closeOffset.set(isClosingDrag.get() ? translationY : 0);
@@ -84,7 +84,7 @@ export function useZoomGestures({ viewport, fitted, onTap, onClose }: ZoomOption
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
-      zoomAt({ x, y }, scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE, true);
+      zoomAt({ x, y }, scale.get() < MIN_ZOOMED_SCALE ? DOUBLE_TAP_SCALE : 1, true);
     });
 
   const singleTap = Gesture.Tap()

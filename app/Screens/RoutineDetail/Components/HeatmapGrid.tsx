@@ -99,7 +99,7 @@ export function HeatmapLegend({ tint }: { tint: TintName }) {
 
 const styles = StyleSheet.create({
   cells: { gap: CELL_GAP },
-  cell: { aspectRatio: 1, borderRadius: 4 },
+  cell: { aspectRatio: 1, borderRadius: 3 },
   legend: { columnGap: SPACING.md, rowGap: SPACING.xs },
   legendCell: { width: 12 },
 });
