@@ -89,7 +89,7 @@ test('the journal releases the entries that scroll away, and searches all of the
       await page.mouse.wheel(0, deltaY);
       expect(await list.getByRole('heading', { name: headingName }).count()).toBeGreaterThan(0);
     }).toPass({ intervals: [100], timeout: 40_000 });
-  await list.hover();
+  await list.hover({ position: { x: 8, y: 8 } });
 
   await scrollUntilRendered(/November/, 400);
   await expect(list.getByRole('heading', { name: /February 1\d/ })).toHaveCount(0);

@@ -20,6 +20,7 @@ test('month', async ({ page }) => {
   await captureScreenshot(page, 'calendar-month-picker');
   await page.getByRole('radio', { name: 'March 2027' }).click();
   await page.getByRole('radio', { name: /March 17/ }).click();
+  await page.getByRole('heading', { name: /March 17/ }).waitFor();
   await tapButton(page, /^Stretch, Done/);
   await captureScreenshot(page, 'calendar-status-sheet');
   await page.getByRole('radio', { name: 'Missed' }).click();

@@ -45,6 +45,9 @@ export function DayAgenda({ date: requestedDate, Header = CompactHeader }: DayAg
   const { date, completion, items, events } = query.data;
   const total = completion.dueCount - completion.restedCount;
   const editedItem = items.find(({ id }) => id === editedItemId);
+  // Otherwise the editor would reopen by itself when the item is listed again.
+  if (editedItemId !== null && !editedItem) setEditedItemId(null);
+
   return (
     <Column gap="md">
       <Header
