@@ -60,9 +60,12 @@ test('day detail and routine detail', async ({ page }) => {
 test('missing photo files', async ({ page }) => {
   await openApp(page, { seed: 'demo' });
   await page.evaluate(async () => {
-    for (const cacheName of await caches.keys()) await caches.delete(cacheName);
+    for (const cacheName of await caches.keys()) {
+      const cache = await caches.open(cacheName);
+      for (const request of await cache.keys()) await cache.delete(request);
+    }
   });
-  await openCalendar(page, {});
+  await page.getByRole('tab', { name: 'Calendar' }).click();
   await page.getByRole('radio', { name: 'Journal' }).click();
   await page.getByRole('checkbox', { name: 'With photos' }).click();
   await captureScreenshot(page, 'journal-missing-photo');

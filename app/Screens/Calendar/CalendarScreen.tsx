@@ -1,5 +1,5 @@
-import { IconButton } from '@Components/IconButton';
 import { Button } from '@Components/Button';
+import { IconButton } from '@Components/IconButton';
 import { Column, Row } from '@Components/Layout';
 import { Screen } from '@Components/Screen';
 import { ScreenTitle } from '@Components/ScreenTitle';
@@ -59,15 +59,21 @@ export function CalendarScreen({ route }: BottomTabScreenProps<TabParamList, 'Ca
               title={t('calendar.title')}
               action={
                 <Row gap="sm">
-{mode === 'month' && selectedDate !== null && (
-<Button label={t('common.today')} aria-label={t('calendar.backToToday')} variant="soft" isCompact onPress={() => setSelectedDate(null)} />
-)}
-<IconButton
-                  icon="search"
-                  label={t('journal.search')}
-                  onPress={() => setMode('search')}
-                />
-</Row>
+                  {mode === 'month' && selectedDate !== null && (
+                    <Button
+                      label={t('common.today')}
+                      aria-label={t('calendar.backToToday')}
+                      variant="soft"
+                      isCompact
+                      onPress={() => setSelectedDate(null)}
+                    />
+                  )}
+                  <IconButton
+                    icon="search"
+                    label={t('journal.search')}
+                    onPress={() => setMode('search')}
+                  />
+                </Row>
               }
             />
             <SegmentedControl

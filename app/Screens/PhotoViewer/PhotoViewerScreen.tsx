@@ -1,5 +1,5 @@
 import { Card } from '@Components/Card';
- import { Column } from '@Components/Layout';
+import { Column } from '@Components/Layout';
 import { PhotoPlaceholder } from '@Components/Photo';
 import { SystemBars } from '@Components/SystemBars';
 import { FIXED_COLORS } from '@Constants/theme';

@@ -43,7 +43,7 @@ export function MonthView({ selectedDate, onSelectDate }: MonthViewProps) {
       ) : (
         <>
           <Card isLarge style={styles.card}>
-            <MonthHeader 
+            <MonthHeader
               month={month}
               onOpenPicker={() => setIsPickerOpen(true)}
               onShift={shiftMonth}

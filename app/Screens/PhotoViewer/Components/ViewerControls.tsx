@@ -47,7 +47,13 @@ export function ViewerControls({ title, caption, style, onClose }: ViewerControl
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, backgroundColor: FIXED_COLORS.scrim },
-  header: { top: 0, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.sm },
+  header: {
+    top: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+  },
   caption: { bottom: 0, maxHeight: '25%' },
   captionContent: { padding: SPACING.lg },
 });

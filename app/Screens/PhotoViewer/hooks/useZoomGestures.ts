@@ -52,11 +52,10 @@ export function useZoomGestures({ viewport, fitted, onTap, onClose }: ZoomOption
     moveTo(getZoomedOffset(offset, focus, targetScale / scale.get()), targetScale, isAnimated);
   }
 
-  const pinch = Gesture.Pinch()
-    .onChange(({ focalX, focalY, scaleChange }) => {
-      isClosingDrag.set(false);
-      zoomAt({ x: focalX, y: focalY }, clamp(scale.get() * scaleChange, 1, MAX_SCALE), false);
-    });
+  const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
+    isClosingDrag.set(false);
+    zoomAt({ x: focalX, y: focalY }, clamp(scale.get() * scaleChange, 1, MAX_SCALE), false);
+  });
 
   const pan = Gesture.Pan()
     .averageTouches(true)
