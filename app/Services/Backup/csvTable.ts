@@ -11,11 +11,6 @@ export interface Cell extends CellLocation {
 /** Returns the row's cell in the column that has one of `columnNames`. */
 export type CsvRow = (...columnNames: string[]) => Cell;
 
-interface CsvTable {
-  delimiter: string;
-  rows: CsvRow[];
-}
-
 interface TableLayout {
   /** The header must have one name of each list. */
   requiredColumns: string[][];
@@ -46,15 +41,14 @@ function parseLines(bytes: Uint8Array, entryName: string) {
   if (errors[0]) {
     throw new FileError({ code: 'malformedRow', entryName, rowNumber: (errors[0].row ?? 0) + 1 });
   }
-  const lines = data
+  return data
     .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(sanitizeText) }))
     .filter(({ cells }) => cells.some((cell) => cell !== ''));
-  return { delimiter, lines };
 }
 
 /** Reads a CSV file by column name, ignoring case and empty rows. */
-export function parseCsvTable(bytes: Uint8Array, entryName: string, layout: TableLayout): CsvTable {
-  const { delimiter, lines } = parseLines(bytes, entryName);
+export function parseCsvTable(bytes: Uint8Array, entryName: string, layout: TableLayout): CsvRow[] {
+  const lines = parseLines(bytes, entryName);
   const startsWithData = /^\d/.test(lines[0]?.cells[0] ?? '0');
   const header = (startsWithData ? layout.defaultHeader : lines.shift()?.cells) ?? [];
   const normalizedHeader = header.map((name) => name.toLowerCase());
@@ -64,7 +58,7 @@ export function parseCsvTable(bytes: Uint8Array, entryName: string, layout: Tabl
   const [column] = layout.requiredColumns.find((names) => findColumn(names) < 0) ?? [];
   if (column) throw new FileError({ code: 'missingColumn', entryName, column });
 
-  const rows = lines.map(({ cells, rowNumber }) => {
+  return lines.map(({ cells, rowNumber }) => {
     // An unquoted delimiter shifts every later cell into the wrong column.
     if (cells.slice(header.length).some((cell) => cell !== '')) {
       throw new FileError({ code: 'malformedRow', entryName, rowNumber });
@@ -75,5 +69,4 @@ export function parseCsvTable(bytes: Uint8Array, entryName: string, layout: Tabl
       value: cells[findColumn(names)] ?? '',
     });
   });
-  return { delimiter, rows };
 }

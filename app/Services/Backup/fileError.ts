@@ -7,7 +7,7 @@ export interface CellLocation {
 /** Why a file is refused. Each code has a message that shows the other fields. */
 export type FileProblem =
   | { code: 'unknownKind' | 'truncated' | 'unsupportedZip' | 'newerVersion' }
-  | { code: 'damagedEntry' | 'duplicateEntry' | 'notUtf8'; entryName: string }
+  | { code: 'damagedEntry' | 'duplicateEntry' | 'unlistedEntry' | 'notUtf8'; entryName: string }
   | { code: 'tooLarge'; subject: SizeLimit }
   | { code: 'invalidBackup'; path: string }
   | { code: 'missingColumn'; entryName: string; column: string }

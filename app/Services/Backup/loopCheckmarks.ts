@@ -2,6 +2,7 @@ import { compareStrings } from '@Domain/arrays';
 import type { DateString, OccurrenceStatus } from '@Types/entities';
 
 import { createDateParser } from './csvDates';
+import { parseInteger } from './csvNumbers';
 import { type Cell, createCellError, parseCsvTable } from './csvTable';
 import type { LoopHabit } from './loopHabits';
 
@@ -34,11 +35,8 @@ export interface LoopCheckmark {
 }
 
 function parseValue(cell: Cell, { type }: LoopHabit): number {
-  const namedValue = VALUE_BY_NAME.get(cell.value.toUpperCase());
-  const value = namedValue ?? (/^(-1|\d{1,15})$/.test(cell.value) ? Number(cell.value) : null);
-  if (value === null || (type === 'YES_NO' && !STATUS_BY_VALUE.has(value))) {
-    throw createCellError('invalidValue', cell);
-  }
+  const value = VALUE_BY_NAME.get(cell.value.toUpperCase()) ?? parseInteger(cell, -1);
+  if (type === 'YES_NO' && !STATUS_BY_VALUE.has(value)) throw createCellError('invalidValue', cell);
   return value;
 }
 
@@ -55,9 +53,10 @@ function interpretValue(
   const status = STATUS_BY_VALUE.get(value);
   if (status && !(type === 'NUMERICAL' && value === 0)) return { status, note };
   const amount = value / AMOUNT_SCALE;
+  const amountText = `${amount} ${unit}`.trim();
   return {
     status: isTargetMet(amount, dailyTarget) ? 'done' : 'missed',
-    note: `${`${amount} ${unit}`.trim()}\n${note}`.trim(),
+    note: `${amountText}\n${note}`.trim(),
   };
 }
 
@@ -67,7 +66,7 @@ export function parseLoopCheckmarks(
   entryName: string,
   habit: LoopHabit,
 ): LoopCheckmark[] {
-  const { rows } = parseCsvTable(bytes, entryName, {
+  const rows = parseCsvTable(bytes, entryName, {
     requiredColumns: [['Date'], ['Value']],
     defaultHeader: ['Date', 'Value', 'Notes'],
   });

@@ -1,3 +1,4 @@
+import { parseDecimal, parseInteger } from './csvNumbers';
 import { type Cell, createCellError, type CsvRow, parseCsvTable } from './csvTable';
 
 export const LOOP_HABITS_NAME = 'Habits.csv';
@@ -19,9 +20,9 @@ export interface LoopHabit {
   isArchived: boolean;
 }
 
-/** A spreadsheet rewrites `true` and `false` in its own language. */
-const TRUE_WORDS = ['TRUE', '1', 'VERDADERO', 'WAHR', 'VRAI'];
-const FALSE_WORDS = ['FALSE', '0', 'FALSO', 'FALSCH', 'FAUX'];
+/** A spreadsheet in Spanish translates `true` and `false`. */
+const TRUE_WORDS = ['TRUE', '1', 'VERDADERO'];
+const FALSE_WORDS = ['FALSE', '0', 'FALSO'];
 
 /** Null for an empty cell. */
 function parseKeyword<Keyword extends string>(cell: Cell, keywords: Keyword[]): Keyword | null {
@@ -31,55 +32,41 @@ function parseKeyword<Keyword extends string>(cell: Cell, keywords: Keyword[]): 
   return keyword;
 }
 
-function parsePositiveInteger(cell: Cell): number {
-  if (!/^0*[1-9]\d{0,5}$/.test(cell.value)) throw createCellError('invalidValue', cell);
-  return Number(cell.value);
-}
-
-/** Accepts a decimal comma, except where the separator could also group thousands. */
-function parseDecimal(cell: Cell, delimiter: string): number {
-  const groupedPattern = delimiter === ',' ? /^[1-9]\d{0,2},\d{3}$/ : /^[1-9]\d{0,2}[.,]\d{3}$/;
-  if (!/^\d+([.,]\d+)?(E\+?\d+)?$/i.test(cell.value) || groupedPattern.test(cell.value)) {
-    throw createCellError('invalidValue', cell);
-  }
-  return Number(cell.value.replace(',', '.'));
-}
-
-function parseDailyTarget(getCell: CsvRow, delimiter: string) {
+function parseDailyTarget(getCell: CsvRow) {
   const amountCell = getCell('Target Value');
   if (amountCell.value === '') return null;
-  const amount = parseDecimal(amountCell, delimiter);
+  const amount = parseDecimal(amountCell, 0);
   const isMaximum = parseKeyword(getCell('Target Type'), ['AT_LEAST', 'AT_MOST']) === 'AT_MOST';
   return isMaximum || amount > 0 ? { isMaximum, amount } : null;
 }
 
-function parseHabit(getCell: CsvRow, delimiter: string): LoopHabit {
+function parseHabit(getCell: CsvRow): LoopHabit {
   const nameCell = getCell('Name');
   if (nameCell.value === '') throw createCellError('invalidValue', nameCell);
   const type = parseKeyword(getCell('Type'), ['YES_NO', 'NUMERICAL']);
-  const dayCount = parsePositiveInteger(getCell(...DENOMINATOR_COLUMNS));
+  const dayCount = parseInteger(getCell(...DENOMINATOR_COLUMNS), 1);
   const archivedWord = parseKeyword(getCell('Archived?'), [...TRUE_WORDS, ...FALSE_WORDS]);
   return {
-    position: parsePositiveInteger(getCell('Position')),
+    position: parseInteger(getCell('Position'), 0),
     name: nameCell.value,
     categoryName: getCell('Category').value,
-    frequency: { repetitionCount: parsePositiveInteger(getCell(...NUMERATOR_COLUMNS)), dayCount },
+    frequency: { repetitionCount: parseInteger(getCell(...NUMERATOR_COLUMNS), 1), dayCount },
     type,
     unit: getCell('Unit').value,
     dailyTarget:
-      type === 'NUMERICAL' && dayCount === 1 ? parseDailyTarget(getCell, delimiter) : null,
+      type === 'NUMERICAL' && dayCount === 1 ? parseDailyTarget(getCell) : null,
     isArchived: archivedWord !== null && TRUE_WORDS.includes(archivedWord),
   };
 }
 
 /** The habits of `Habits.csv`, by position. */
 export function parseLoopHabits(bytes: Uint8Array): LoopHabit[] {
-  const { rows, delimiter } = parseCsvTable(bytes, LOOP_HABITS_NAME, {
+  const rows = parseCsvTable(bytes, LOOP_HABITS_NAME, {
     requiredColumns: [['Position'], ['Name'], NUMERATOR_COLUMNS, DENOMINATOR_COLUMNS],
   });
   const habitsByPosition = new Map<number, LoopHabit>();
   for (const getCell of rows) {
-    const habit = parseHabit(getCell, delimiter);
+    const habit = parseHabit(getCell);
     if (habitsByPosition.has(habit.position)) {
       throw createCellError('duplicateValue', getCell('Position'));
     }

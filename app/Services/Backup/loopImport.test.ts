@@ -32,7 +32,7 @@ function createLines(values: string[]): string[] {
 }
 
 describe('values', () => {
-  it.each([[['YES_MANUAL', 'YES_AUTO', 'SKIP', 'NO', 'UNKNOWN']], [['2', '1', '3', '0', '-1']]])(
+  it.each([[['YES_MANUAL', 'YES_AUTO', 'SKIP', 'NO', 'UNKNOWN']], [['2', '1', '3', '0', '-1']], [['2.0', '1.00', '3E+00', '0.0', '-1.0']]])(
     'maps %j to statuses',
     (values) => {
       const { statuses } = parseHabit(DAILY_HABIT, createLines(values));
@@ -213,6 +213,7 @@ describe('refusals', () => {
     ],
     ['notUtf8', { 'Habits.csv': Uint8Array.of(0x43, 0x61, 0x66, 0xe9, 0x0a) }],
     ['duplicateEntry', { 'Habits.csv': '', '001/Checkmarks.csv': '', '1 copy/Checkmarks.csv': '' }],
+    ['unlistedEntry', { 'Habits.csv': LOOP_HABITS_HEADER, '001/Checkmarks.csv': '' }],
     ['tooLarge', { 'Habits.csv': new Uint8Array(10_000_001) }],
     ['unknownKind', { 'Notes.csv': '' }],
   ])('reports %s', async (code, files) => {

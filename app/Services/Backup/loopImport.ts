@@ -32,6 +32,13 @@ function openLoopExport(archive: ZipArchive, today: DateString) {
   const byteCount = csvEntries.reduce((sum, { size }) => sum + size, 0);
   assertWithinLimit('loopCsv', byteCount);
 
+  const habits = parseLoopHabits(readEntry(archive, archive.rootEntry));
+  for (const [position, { name }] of entriesByPosition) {
+    if (!habits.some((habit) => habit.position === position)) {
+      throw new FileError({ code: 'unlistedEntry', entryName: name });
+    }
+  }
+
   function importHabit(habit: LoopHabit): ImportedHabit {
     // An export of selected habits lists all of them, but has directories only for the selection.
     const entry = entriesByPosition.get(habit.position);
@@ -41,7 +48,7 @@ function openLoopExport(archive: ZipArchive, today: DateString) {
     return convertLoopHabit(habit, checkmarks, today);
   }
 
-  return { habits: parseLoopHabits(readEntry(archive, archive.rootEntry)), importHabit };
+  return { habits, importHabit };
 }
 
 export function collectLoopRows(importedHabits: readonly ImportedHabit[]): LoopRows {

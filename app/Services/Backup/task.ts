@@ -5,6 +5,11 @@ export interface Task {
   onProgress: (fraction: number) => void;
 }
 
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfCanceled(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error('The task was canceled through its signal');
+}
+
 /**
  * Yields to the event loop, so that the screen renders and a tap on Cancel arrives: Hermes has no
  * workers. Rejects when the task is canceled.
@@ -12,8 +17,7 @@ export interface Task {
 export async function reportProgress(task: Task, fraction: number): Promise<void> {
   task.onProgress(fraction);
   await new Promise((resolve) => setTimeout(resolve, 0));
-  // React Native's AbortSignal has no throwIfAborted.
-  if (task.signal.aborted) throw new Error('The task was canceled through its signal');
+  throwIfCanceled(task.signal);
 }
 
 /** A task whose progress fills the range from `start` to `end` of its parent's. */

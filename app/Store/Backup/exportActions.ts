@@ -2,10 +2,11 @@ import { countExportRows, listExportPhotoKeys } from '@Database/backupRepository
 import { getLocalDate } from '@Domain/dates';
 import type { ExportFormat } from '@Services/Backup/backupServices';
 import { writeBackup } from '@Services/Backup/backupWriter';
-import type { Task } from '@Services/Backup/task';
+import { type Task, throwIfCanceled } from '@Services/Backup/task';
 import type { ActionContext } from '@Services/services';
 
 import { defineQuery } from '../queries';
+import type { Runtime } from '../runtime';
 import { writeCsv } from './csvExport';
 
 const EXPORTERS = {
@@ -26,11 +27,16 @@ export const hasExportableRowsQuery = defineQuery({
   load: async (reader) => (await countExportRows(reader)) > 0,
 });
 
-/** The photos that a backup should hold and this device lacks. */
+/** Downloads what it can when signed in, and returns how many photos a backup would still lack. */
 export async function fetchMissingPhotos(
-  { database, services }: ActionContext,
-  _task: Task,
+  { database, services, account }: Runtime,
+  { signal, onProgress }: Task,
 ): Promise<number> {
+  await account.downloadMissingPhotos({
+    signal,
+    onProgress: ({ completedCount, totalCount }) => onProgress(completedCount / Math.max(1, totalCount)),
+  });
+  throwIfCanceled(signal);
   const deviceKeys = new Set(await services.photoFiles.listKeys());
   const keys = await database.read(listExportPhotoKeys);
   return keys.filter((key) => !deviceKeys.has(key)).length;
