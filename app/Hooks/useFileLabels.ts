@@ -16,7 +16,8 @@ export function useFileLabels() {
     const formatIn = (unitBytes: number) =>
       formatNumber(Math.ceil((byteCount * 10) / unitBytes) / 10);
     if (byteCount >= GIGABYTE) return `${formatIn(GIGABYTE)} GB`;
-    return byteCount >= MEGABYTE ? `${formatIn(MEGABYTE)} MB` : `${formatIn(KILOBYTE)} KB`;
+    if (byteCount >= MEGABYTE) return `${formatIn(MEGABYTE)} MB`;
+    return `${formatNumber(Math.ceil(byteCount / KILOBYTE))} KB`;
   }
 
   function getProblemMessage(problem: FileProblem): string {

@@ -1,11 +1,12 @@
 import { SPACING } from '@Constants/theme';
-import { useConfirm } from '@Hooks/useConfirm';
 import { useFormatter } from '@Hooks/useFormatter';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../Button';
+import { ConfirmDialog } from '../ConfirmDialog';
 import { Column } from '../Layout';
 import { ProgressRing } from '../ProgressRing';
 import { Text } from '../Text';
@@ -22,22 +23,27 @@ export function TaskProgress({ title, percent, onCancel }: TaskProgressProps) {
   const { t } = useTranslation();
   const { formatRate } = useFormatter();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const [isCanceling, setIsCanceling] = useState(false);
+  // Not `useConfirm`: this dialog must close when the task finishes behind it.
+  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(true, ({ data }) => {
-    void confirm({
-      title: t('backup.stopTitle'),
-      message: t('backup.stopMessage'),
-      confirmLabel: t('backup.stop'),
-      cancelLabel: t('backup.keepGoing'),
-    }).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  usePreventRemove(true, ({ data }) => setLeaveAction(data.action));
+
+  function cancel() {
+    setIsCanceling(true);
+    onCancel();
+  }
 
   return (
     <TaskLayout
-      footer={<Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />}
+      footer={
+        <Button
+          label={t('common.cancel')}
+          variant="secondary"
+          isBusy={isCanceling}
+          onPress={cancel}
+        />
+      }
     >
       <Column gap="xl" align="center" justify="center" style={styles.content}>
         <Column
@@ -63,6 +69,18 @@ export function TaskProgress({ title, percent, onCancel }: TaskProgressProps) {
           </Text>
         </Column>
       </Column>
+      {leaveAction && (
+        <ConfirmDialog
+          title={t('backup.stopTitle')}
+          message={t('backup.stopMessage')}
+          confirmLabel={t('backup.stop')}
+          cancelLabel={t('backup.keepGoing')}
+          onAnswer={(isConfirmed) => {
+            setLeaveAction(null);
+            if (isConfirmed) navigation.dispatch(leaveAction);
+          }}
+        />
+      )}
     </TaskLayout>
   );
 }

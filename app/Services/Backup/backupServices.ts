@@ -9,7 +9,7 @@ export interface ByteSource {
 
 export interface PickedFile extends ByteSource {
   name: string;
-  /** Closes the file and deletes the picker's temporary copy. */
+  /** Closes the file and deletes its temporary copy. */
   release(): void;
 }
 

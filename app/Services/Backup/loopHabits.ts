@@ -53,8 +53,7 @@ function parseHabit(getCell: CsvRow): LoopHabit {
     frequency: { repetitionCount: parseInteger(getCell(...NUMERATOR_COLUMNS), 1), dayCount },
     type,
     unit: getCell('Unit').value,
-    dailyTarget:
-      type === 'NUMERICAL' && dayCount === 1 ? parseDailyTarget(getCell) : null,
+    dailyTarget: type === 'NUMERICAL' && dayCount === 1 ? parseDailyTarget(getCell) : null,
     isArchived: archivedWord !== null && TRUE_WORDS.includes(archivedWord),
   };
 }

@@ -32,13 +32,14 @@ function createLines(values: string[]): string[] {
 }
 
 describe('values', () => {
-  it.each([[['YES_MANUAL', 'YES_AUTO', 'SKIP', 'NO', 'UNKNOWN']], [['2', '1', '3', '0', '-1']], [['2.0', '1.00', '3E+00', '0.0', '-1.0']]])(
-    'maps %j to statuses',
-    (values) => {
-      const { statuses } = parseHabit(DAILY_HABIT, createLines(values));
-      expect(statuses).toEqual(['done', 'rested', 'rested', 'missed']);
-    },
-  );
+  it.each([
+    [['YES_MANUAL', 'YES_AUTO', 'SKIP', 'NO', 'UNKNOWN']],
+    [['2', '1', '3', '0', '-1']],
+    [['2.0', '1.00', '3E+00', '0.0', '-1.0']],
+  ])('maps %j to statuses', (values) => {
+    const { statuses } = parseHabit(DAILY_HABIT, createLines(values));
+    expect(statuses).toEqual(['done', 'rested', 'rested', 'missed']);
+  });
 
   it('reads the headerless files of Loop before 2.3.1', () => {
     const zip = createZip({

@@ -18,13 +18,15 @@ const ROWS_PER_STEP = 1000;
 
 export const MERGE_OUTCOMES = ['added', 'undeleted', 'updated', 'kept'] as const;
 
-export type MergeOutcome = (typeof MERGE_OUTCOMES)[number];
+type MergeOutcome = (typeof MERGE_OUTCOMES)[number];
 export type OutcomeCounts = Record<MergeOutcome, number>;
 
 interface MergeResult {
   counts: Record<Collection, OutcomeCounts>;
   /** The photo key of each merged record, and what happens to that record. */
   outcomeByPhotoKey: Map<string, MergeOutcome>;
+  /** The merged version of each changed occurrence that was stored as `moved`. */
+  replacedMoves: Occurrence[];
 }
 
 type Entity = EntityByCollection[Collection];
@@ -32,6 +34,10 @@ type ChunkWriter = (collection: Collection, rows: StoredRow<Collection>[]) => Pr
 
 export function createOutcomeCounts(): OutcomeCounts {
   return { added: 0, undeleted: 0, updated: 0, kept: 0 };
+}
+
+function isMoved(row: Entity | undefined): boolean {
+  return row !== undefined && 'status' in row && row.status === 'moved';
 }
 
 function getParentId(row: Entity): string | null {
@@ -69,12 +75,12 @@ function isCounted(row: Entity, outcome: MergeOutcome): boolean {
 
 /** Drops a pending makeup whose moved original has since been given another status here. */
 async function omitObsoleteMakeups(reader: Reader, rows: Occurrence[]): Promise<Occurrence[]> {
-  const movedRows = rows.filter(({ status }) => status === 'moved');
+  const movedRows = rows.filter(isMoved);
   const movedIds = movedRows.map(({ id }) => id);
   const storedRows = await getStoredRowsById(reader, 'occurrences', movedIds);
   const obsoleteIds = new Set(
     movedRows
-      .filter((row) => resolveRow(row, storedRows.get(row.id), false).merged.status !== 'moved')
+      .filter((row) => !isMoved(resolveRow(row, storedRows.get(row.id), false).merged))
       .map((row) => getOccurrenceId({ ...row, isMakeup: true })),
   );
   return rows.filter(({ id, status }) => status !== 'unsettled' || !obsoleteIds.has(id));
@@ -91,6 +97,7 @@ async function mergeRows(
   const countEntries = COLLECTIONS.map((collection) => [collection, createOutcomeCounts()]);
   const counts = Object.fromEntries(countEntries) as MergeResult['counts'];
   const outcomeByPhotoKey = new Map<string, MergeOutcome>();
+  const replacedMoves: Occurrence[] = [];
   const restoredIds = new Set<string | null>();
   const totalRowCount = COLLECTIONS.reduce((sum, collection) => sum + rows[collection].length, 0);
   let rowCount = 0;
@@ -109,6 +116,7 @@ async function mergeRows(
         }
         if (outcome === 'kept') continue;
         if (outcome !== 'updated') restoredIds.add(row.id);
+        if (isMoved(stored) && 'status' in merged) replacedMoves.push(merged);
         const revision = (stored?.revision ?? 0) + 1;
         changedRows.push({ ...merged, revision, dirty: true, isRestore: true, failureCode: null });
       }
@@ -117,7 +125,7 @@ async function mergeRows(
       await reportProgress(task, rowCount / totalRowCount);
     }
   }
-  return { counts, outcomeByPhotoKey };
+  return { counts, outcomeByPhotoKey, replacedMoves };
 }
 
 /** What `applyMerge` would do. */
@@ -126,13 +134,10 @@ export function previewMerge(reader: Reader, rows: EntityCollections, task: Task
 }
 
 /** Adds missing rows, undeletes deleted ones and keeps a live row unless the file's is newer. */
-export function applyMerge(transaction: Transaction, rows: EntityCollections, task: Task) {
-  return mergeRows(transaction, rows, task, async (collection, changedRows) => {
-    await upsertStoredRows(transaction, collection, changedRows);
-    const replacedRows = changedRows.filter(({ revision }) => revision > 1);
-    await deleteObsoleteMakeups(
-      transaction,
-      replacedRows.filter((row) => 'status' in row),
-    );
-  });
+export async function applyMerge(transaction: Transaction, rows: EntityCollections, task: Task) {
+  const result = await mergeRows(transaction, rows, task, (collection, changedRows) =>
+    upsertStoredRows(transaction, collection, changedRows),
+  );
+  await deleteObsoleteMakeups(transaction, result.replacedMoves);
+  return result;
 }

@@ -9,12 +9,17 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const { backupFiles } = createNativeBackupServices();
 
-async function pickCachedFile() {
-  const copy = new File(Paths.cache, 'picked-copy');
-  copy.write(Uint8Array.of(0, 1, 2, 3, 4));
-  const assets = [{ uri: copy.uri, name: 'backup.zip', lastModified: 0 }];
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
-  return { copy, pickedFile: await backupFiles.pickFile() };
+const original = new File(Paths.document, 'backup.zip');
+
+function pickOriginal() {
+  original.write(Uint8Array.of(0, 1, 2, 3, 4));
+  jest.mocked(getDocumentAsync).mockImplementation(async (options) => {
+    const copy = new File(Paths.cache, 'picker-copy');
+    if (options?.copyToCacheDirectory) await original.copy(copy);
+    const { uri } = options?.copyToCacheDirectory ? copy : original;
+    return { canceled: false, assets: [{ uri, name: original.name, lastModified: 0 }] };
+  });
+  return backupFiles.pickFile();
 }
 
 it('returns null when the picker is canceled', async () => {
@@ -23,16 +28,19 @@ it('returns null when the picker is canceled', async () => {
 });
 
 it('reads a picked file at any offset', async () => {
-  const { pickedFile } = await pickCachedFile();
+  const pickedFile = await pickOriginal();
   expect(pickedFile).toMatchObject({ name: 'backup.zip', size: 5 });
   expect(pickedFile?.read(3, 10)).toEqual(Uint8Array.of(3, 4));
   expect(pickedFile?.read(1, 1)).toEqual(Uint8Array.of(1));
+  pickedFile?.release();
 });
 
-it("deletes the picker's copy on release", async () => {
-  const { copy, pickedFile } = await pickCachedFile();
+it("deletes the temporary copy on release, and never the user's file", async () => {
+  const pickedFile = await pickOriginal();
+  expect(Paths.cache.list()).toHaveLength(1);
   pickedFile?.release();
-  expect(copy.exists).toBe(false);
+  expect(Paths.cache.list()).toEqual([]);
+  expect(original.exists).toBe(true);
 });
 
 it('shares the appended bytes with the type of the format', async () => {

@@ -1,6 +1,8 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { BackupServices, ExportFile, ExportFormat, PickedFile } from './backupServices';
 
@@ -13,13 +15,26 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
+async function copyToCache(uri: string): Promise<File> {
+  const copy = new File(Paths.cache, `import-${randomUUID()}`);
+  try {
+    await new File(uri).copy(copy);
+  } catch (error) {
+    if (copy.exists) copy.delete();
+    throw error;
+  }
+  return copy;
+}
+
 async function pickFile(): Promise<PickedFile | null> {
-  // No MIME filter: Android providers label a ZIP with several types. The cache copy is seekable,
-  // which a provider's stream need not be.
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  // A cache copy is seekable, which a provider's stream need not be. Android's picker would make it
+  // on the main thread, and freeze the app for as long as a large backup takes to download.
+  const isCopiedByPicker = Platform.OS !== 'android';
+  // No MIME filter: providers label a ZIP with several different types.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: isCopiedByPicker });
   const asset = assets?.[0];
   if (!asset) return null;
-  const file = new File(asset.uri);
+  const file = isCopiedByPicker ? new File(asset.uri) : await copyToCache(asset.uri);
   const handle = file.open(FileMode.ReadOnly);
   return {
     name: asset.name,

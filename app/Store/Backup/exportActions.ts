@@ -34,7 +34,8 @@ export async function fetchMissingPhotos(
 ): Promise<number> {
   await account.downloadMissingPhotos({
     signal,
-    onProgress: ({ completedCount, totalCount }) => onProgress(completedCount / Math.max(1, totalCount)),
+    onProgress: ({ completedCount, totalCount }) =>
+      onProgress(completedCount / Math.max(1, totalCount)),
   });
   throwIfCanceled(signal);
   const deviceKeys = new Set(await services.photoFiles.listKeys());
