@@ -1,0 +1,137 @@
+import { DEFAULT_TEST_EMAIL } from '@Dev/testLogin';
+import { InMemoryApiServer } from '@Test/fakes/InMemoryApiServer';
+import {
+  createLoopZip,
+  createTask,
+  exportBytes,
+  readAllRows,
+  restoreBytes,
+} from '@Test/support/backupFiles';
+import {
+  createDailyOccurrences,
+  createOccurrence,
+  createRecord,
+  createRoutine,
+} from '@Test/support/factories';
+import {
+  createTestRuntime,
+  insertRows,
+  readRows,
+  type TestRuntime,
+} from '@Test/support/testRuntime';
+
+import { fetchMissingPhotos } from './exportActions';
+
+const PHOTO_KEY = '11111111-1111-4111-8111-111111111111';
+const PHOTO = Uint8Array.of(0xff, 0xd8, 0xff, 1);
+const routine = createRoutine({ createdAt: '2025-01-01' });
+const occurrence = createOccurrence(routine, '2027-03-01');
+/** More than one push holds, so that rows are still queued when the first response arrives. */
+const occurrences = [...createDailyOccurrences(routine, '2025-01-01', '2026-12-31'), occurrence];
+const record = createRecord(occurrence, { note: 'Kept', photoRemoteKey: PHOTO_KEY });
+
+async function signIn(device: TestRuntime): Promise<void> {
+  const result = await device.account.signIn();
+  if (result.status === 'choiceRequired') await result.pending.merge();
+  await device.account.syncNow();
+}
+
+/** A signed-in device whose rows are on the server and in `backup`. */
+async function createScenario() {
+  const server = new InMemoryApiServer(() => new Date('2027-03-10T08:00'));
+  async function createDevice() {
+    const device = await createTestRuntime({ now: '2027-03-10T08:00' });
+    device.services.network.server = server.adapter;
+    return device;
+  }
+  const device = await createDevice();
+  device.services.clock.setNow('2027-03-01T08:00');
+  await insertRows(device, { routines: [routine], occurrences, records: [record] });
+  await device.services.photoFiles.write(PHOTO_KEY, PHOTO);
+  const backup = await exportBytes(device);
+  await signIn(device);
+  return { account: server.getAccount(DEFAULT_TEST_EMAIL), device, backup, createDevice };
+}
+
+type Scenario = Awaited<ReturnType<typeof createScenario>>;
+
+async function deleteRoutines(device: TestRuntime): Promise<void> {
+  const routines = await readRows(device, 'routines');
+  await insertRows(device, { routines: routines.map((row) => ({ ...row, deleted: true })) });
+  await device.account.syncNow();
+}
+
+async function expectRestoredEverywhere({ createDevice }: Scenario, device: TestRuntime) {
+  const otherDevice = await createDevice();
+  await signIn(otherDevice);
+  const rows = await readAllRows(otherDevice);
+  expect(rows).toMatchObject({ routines: [{ deleted: false }], records: [{ note: 'Kept' }] });
+  expect(rows.occurrences).toHaveLength(occurrences.length);
+  expect(await readAllRows(device)).toEqual(rows);
+  expect(await otherDevice.account.downloadPhoto(PHOTO_KEY)).toBe('available');
+}
+
+describe.each([
+  ['before', false],
+  ['after', true],
+])("a restore of a deleted routine %s the server's purge", (_, isPurged) => {
+  async function createDeletedScenario() {
+    const scenario = await createScenario();
+    await deleteRoutines(scenario.device);
+    if (isPurged) scenario.account.purge();
+    return scenario;
+  }
+
+  it.each([
+    ['has not synced since', false],
+    ['is up to date', true],
+  ])('survives the next sync on a device that %s', async (_label, syncsFirst) => {
+    const scenario = await createDeletedScenario();
+    const { device, backup } = scenario;
+    if (syncsFirst) await device.account.syncNow();
+    await restoreBytes(device, backup);
+    await device.account.syncNow();
+    await expectRestoredEverywhere(scenario, device);
+  });
+
+  it('survives the first sign-in of a new device', async () => {
+    const scenario = await createDeletedScenario();
+    const newDevice = await scenario.createDevice();
+    await restoreBytes(newDevice, scenario.backup);
+    await signIn(newDevice);
+    await expectRestoredEverywhere(scenario, newDevice);
+  });
+});
+
+it("never overwrites another device's newer edit", async () => {
+  const { device, backup, createDevice, account } = await createScenario();
+  await insertRows(device, { records: [{ ...record, note: 'Newer' }] });
+  await device.account.syncNow();
+  const newDevice = await createDevice();
+  await restoreBytes(newDevice, backup);
+  await signIn(newDevice);
+  expect(account.listRows('records')).toMatchObject([{ note: 'Newer' }]);
+  expect(await readRows(newDevice, 'records')).toMatchObject([{ note: 'Newer' }]);
+});
+
+it('syncs a Loop habit that is imported again after its purge', async () => {
+  const { device, account } = await createScenario();
+  const zip = createLoopZip('Floss,YES_NO,,,1,1,#000,,,,false,', ['2027-03-01,2,From Loop']);
+  await restoreBytes(device, zip);
+  await deleteRoutines(device);
+  account.purge();
+  await restoreBytes(device, zip);
+  await device.account.syncNow();
+  expect(account.listRows('routines')).toMatchObject([{ name: 'Floss', deleted: false }]);
+  expect(account.listRows('records')).toMatchObject([{ note: 'From Loop' }]);
+});
+
+it.each([
+  ['downloads the photos that a signed-in device lacks', true, 0],
+  ['counts the photos that an offline device cannot download', false, 1],
+])('%s', async (_, isOnline, expectedMissingCount) => {
+  const device = await (await createScenario()).createDevice();
+  await signIn(device);
+  device.services.network.setOnline(isOnline);
+  expect(await fetchMissingPhotos(device, createTask())).toBe(expectedMissingCount);
+});
