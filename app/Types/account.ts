@@ -15,8 +15,8 @@ export interface AccountSettings {
   clockOffsetMs: number;
   /** True from a rejected refresh until the user signs in again or dismisses the banner. */
   isSessionExpired: boolean;
-  /** When the local purge first found each photo file without a record, by photo key. */
-  unreferencedPhotoTimes: Record<string, Timestamp>;
+  /** The local purge's latest scan for photo files that have no record. */
+  photoScan: { scannedAt: Timestamp; unreferencedKeys: string[] } | null;
 }
 
 export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
@@ -27,7 +27,7 @@ export const DEFAULT_ACCOUNT_SETTINGS: AccountSettings = {
   syncCursor: null,
   clockOffsetMs: 0,
   isSessionExpired: false,
-  unreferencedPhotoTimes: {},
+  photoScan: null,
 };
 
 export type PhotoAvailability = 'available' | 'waitingForUpload' | 'unavailable';

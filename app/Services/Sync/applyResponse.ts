@@ -10,7 +10,8 @@ import { reconcileMakeups } from './reconcileMakeups';
 
 /**
  * A restored row has its backup's `updatedAt`, so it loses to the tombstone that it is meant to undo.
- * It is stamped just after that tombstone and stays queued.
+ * It is stamped just after that tombstone and stays queued. A later `updatedAt` of its own is not
+ * kept: that one may be in the future, where the server clamps it to a time before the tombstone.
  */
 async function restampRestoredRows<C extends Collection>(
   transaction: Transaction,
@@ -24,7 +25,7 @@ async function restampRestoredRows<C extends Collection>(
   const rows = tombstones.flatMap(({ id, updatedAt }) => {
     const local = localRows.get(id);
     if (!local?.dirty || !local.isRestore || local.deleted) return [];
-    const updatedAtMs = Math.max(Date.parse(local.updatedAt), Date.parse(updatedAt) + 1);
+    const updatedAtMs = Date.parse(updatedAt) + 1;
     return {
       ...local,
       updatedAt: new Date(updatedAtMs).toISOString(),

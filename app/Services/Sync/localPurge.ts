@@ -6,14 +6,13 @@ import {
   purgeRoutines,
 } from '@Database/purgeRepository';
 import { getSettings, saveSettings } from '@Database/settingsRepository';
-import type { Timestamp } from '@Types/entities';
 
 import type { PhotoFiles } from '../Photos/photoServices';
 import type { ActionContext } from '../services';
 
 const DAY_MS = 86_400_000;
 const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
-const UNREFERENCED_PHOTO_RETENTION_MS = 7 * DAY_MS;
+const PHOTO_SCAN_INTERVAL_MS = 7 * DAY_MS;
 
 async function purgeTombstones(transaction: Transaction): Promise<void> {
   const { mode, userId, clockOffsetMs } = await getSettings(transaction);
@@ -30,30 +29,26 @@ async function purgeTombstones(transaction: Transaction): Promise<void> {
 }
 
 /**
- * A capture or a restore writes its files before the transaction that references them. So one run
- * only notes an unreferenced file, and a run after the retention period removes it.
+ * A capture or a restore writes its files before the transaction that references them, so a file
+ * is removed only when two consecutive scans find it unreferenced. A scan reads every photo key.
  */
 async function purgePhotoFiles(transaction: Transaction, photoFiles: PhotoFiles): Promise<void> {
-  const previousTimes = (await getSettings(transaction)).unreferencedPhotoTimes;
+  const { now } = transaction;
+  const { photoScan } = await getSettings(transaction);
+  const elapsedMs = photoScan ? now.getTime() - Date.parse(photoScan.scannedAt) : Infinity;
+  if (Math.abs(elapsedMs) < PHOTO_SCAN_INTERVAL_MS) return;
+
   const referencedKeys = new Set(await listReferencedPhotoKeys(transaction));
-  const unreferencedPhotoTimes: Record<string, Timestamp> = {};
-  const removedKeys: string[] = [];
+  const previousKeys = new Set(photoScan?.unreferencedKeys);
+  const keys = (await photoFiles.listKeys()).filter((key) => !referencedKeys.has(key));
+  const expiredKeys = keys.filter((key) => previousKeys.has(key));
+  for (const key of expiredKeys) await photoFiles.remove(key);
+  await removePhotoUploads(transaction, expiredKeys);
 
-  for (const key of await photoFiles.listKeys()) {
-    if (referencedKeys.has(key)) continue;
-    const foundAt = previousTimes[key] ?? transaction.now.toISOString();
-    if (transaction.now.getTime() - Date.parse(foundAt) < UNREFERENCED_PHOTO_RETENTION_MS) {
-      unreferencedPhotoTimes[key] = foundAt;
-    } else {
-      await photoFiles.remove(key);
-      removedKeys.push(key);
-    }
-  }
-
-  if (removedKeys.length > 0) await removePhotoUploads(transaction, removedKeys);
-  if (JSON.stringify(unreferencedPhotoTimes) !== JSON.stringify(previousTimes)) {
-    await saveSettings(transaction, { unreferencedPhotoTimes });
-  }
+  const unreferencedKeys = keys.filter((key) => !previousKeys.has(key));
+  await saveSettings(transaction, {
+    photoScan: { scannedAt: now.toISOString(), unreferencedKeys },
+  });
 }
 
 /** Call it at launch, when no restore can be in progress. It changes nothing that a screen shows. */

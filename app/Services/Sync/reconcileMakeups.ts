@@ -28,7 +28,7 @@ async function restoreMakeupsWithContent(
   const ids = [...occurrences.map(({ id }) => id), ...records.map((row) => row.occurrenceId)];
   if (ids.length === 0) return;
   const makeups = await listDeletedMakeupsWithContent(transaction, ids);
-  const drafts = makeups.map((makeup) => ({ ...makeup, status: 'done' as const, deleted: false }));
+  const drafts = makeups.map((makeup) => ({ ...makeup, deleted: false }));
   await saveRows(transaction, 'occurrences', drafts, { yieldsToOtherDevices: true });
 }
 

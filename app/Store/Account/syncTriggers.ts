@@ -3,20 +3,19 @@ import { COLLECTIONS } from '@Types/entities';
 import type { CoreRuntime } from '../coreRuntime';
 import type { AccountStore } from './accountStore';
 import type { SyncEngine } from './syncEngine';
-import type { SyncTask } from './syncTask';
+import type { SyncTask, SyncTaskState } from './syncTask';
 
 const EDIT_DELAY_MS = 2_000;
 
-/** Offline, the retry is skipped: reconnecting starts a run. */
-function startRetries(task: SyncTask, store: AccountStore): () => void {
+/** A failed task always has a retry scheduled, also offline, where the attempt fails at once. */
+function startRetries(task: SyncTask): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = task.store.subscribe(({ isRunning, failure }) => {
+  function scheduleRetry({ isRunning, failure }: SyncTaskState) {
     clearTimeout(timer);
-    if (isRunning || !failure) return;
-    timer = setTimeout(() => {
-      if (store.getState().isOnline) void task.run();
-    }, failure.retryDelayMs);
-  });
+    if (failure && !isRunning) timer = setTimeout(() => void task.run(), failure.retryDelayMs);
+  }
+  scheduleRetry(task.store.getState());
+  const unsubscribe = task.store.subscribe(scheduleRetry);
   return () => {
     clearTimeout(timer);
     unsubscribe();
@@ -38,8 +37,8 @@ export function startSyncTriggers(
   }
 
   const stopFunctions = [
-    startRetries(rowTask, store),
-    startRetries(photoTask, store),
+    startRetries(rowTask),
+    startRetries(photoTask),
 
     rowTask.store.subscribe(({ isRunning, failure }) => {
       if (!isRunning && !failure) runUnlessFailed(photoTask);
