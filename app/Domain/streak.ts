@@ -55,8 +55,8 @@ function listBlankOutcomes(routine: Routine, startDay: number, endDay: number, t
     const endIndex = Math.min(outcomes.length, toDayNumber(schedule.endDate) - startDay + 1);
     if (endIndex <= firstIndex) continue;
     for (let index = firstIndex; index < Math.min(firstIndex + 7, endIndex); index++) {
-      if (includesWeekday(schedule, getWeekdayOfDayNumber(startDay + index)))
-        outcomes[index] = RESET;
+      const weekday = getWeekdayOfDayNumber(startDay + index);
+      if (includesWeekday(schedule, weekday)) outcomes[index] = RESET;
     }
     // Repeats the first week, doubling the filled length each time.
     for (let length = 7; firstIndex + length < endIndex; length *= 2) {
