@@ -1,9 +1,9 @@
 import { CAPTURED_PHOTO } from '@Test/fakes/fakePhotoServices';
 import { createOccurrence, createRecord, createRoutine } from '@Test/support/factories';
-import { createTestRuntime, readRows } from '@Test/support/testRuntime';
+import { createTestRuntime, readLiveRows, readRows } from '@Test/support/testRuntime';
 
 import { attachPendingPhoto } from './photoActions';
-import { saveRecord } from './recordActions';
+import { createRecordTarget, saveRecord } from './recordActions';
 
 const routine = createRoutine();
 const occurrence = createOccurrence(routine, '2027-03-01');
@@ -39,6 +39,21 @@ it('keeps the completion time when the note is cleared', async () => {
 
   expect(await readRows(runtime, 'records')).toMatchObject([
     { note: null, completedAt: record.completedAt, deleted: false },
+  ]);
+});
+
+it('replaces an empty record with a new one that has its completion time', async () => {
+  const emptyRecord = createRecord(occurrence);
+  const rows = { ...completedRows, records: [emptyRecord] };
+  const runtime = await createTestRuntime({ ...rows, now: '2027-03-05T20:00' });
+  const newTarget = createRecordTarget(runtime.services, occurrence, emptyRecord);
+
+  await saveRecord(runtime, newTarget, { note: 'First' });
+  await saveRecord(runtime, newTarget, { note: 'Second' });
+
+  expect(newTarget.recordId).not.toBe(emptyRecord.id);
+  expect(await readLiveRows(runtime, 'records')).toMatchObject([
+    { note: 'Second', completedAt: emptyRecord.completedAt },
   ]);
 });
 

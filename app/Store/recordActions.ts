@@ -5,7 +5,8 @@ import { listRecords } from '@Database/recordRepository';
 import { saveRows } from '@Database/saveRows';
 import { noteSchema } from '@Domain/inputSchemas';
 import { getOccurrenceId } from '@Domain/occurrenceId';
-import type { ActionContext } from '@Services/services';
+import { hasContent } from '@Domain/records';
+import type { ActionContext, Services } from '@Services/services';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import type { RecordTarget } from '@Types/photos';
 
@@ -15,6 +16,21 @@ import { createUnsettledDraft } from './occurrenceActions';
 export interface RecordChanges {
   note?: string | null;
   photoBytes?: Uint8Array | null;
+}
+
+/**
+ * A first note or photo gets a new ID. Other devices share the completion's empty record, so their
+ * undo or their own note would overwrite content in it that they have never shown.
+ */
+export function createRecordTarget(
+  { createUuid }: Pick<Services, 'createUuid'>,
+  { routineId, date, isMakeup, originalDate }: OccurrenceKey,
+  record: CompletionRecord | null,
+): RecordTarget {
+  return {
+    recordId: record && hasContent(record) ? record.id : createUuid(),
+    occurrence: { routineId, date, isMakeup, originalDate },
+  };
 }
 
 /** A note on a blank day needs an occurrence row, which must not override another device's answer. */
@@ -30,21 +46,25 @@ async function writeRecord(
   patch: Partial<Pick<CompletionRecord, 'note' | 'photoRemoteKey'>>,
 ) {
   const occurrenceId = getOccurrenceId(occurrence);
-  const stored = (await listRecords(transaction, [occurrenceId])).find(({ id }) => id === recordId);
+  const records = await listRecords(transaction, [occurrenceId]);
+  const stored = records.find(({ id }) => id === recordId);
+  // A new record replaces the empty ones, and takes over the completion time.
+  const replacedRecords = stored ? [] : records.filter((record) => !hasContent(record));
   const record = {
     id: recordId,
     occurrenceId,
     note: null,
     photoRemoteKey: null,
-    completedAt: transaction.now.toISOString(),
+    completedAt: replacedRecords[0]?.completedAt ?? transaction.now.toISOString(),
     deleted: false,
     ...stored,
     ...patch,
   };
-  if (!stored && record.note === null && record.photoRemoteKey === null) return;
+  if (!stored && !hasContent(record)) return;
 
   await createOccurrenceIfMissing(transaction, occurrence);
-  await saveRows(transaction, 'records', [record]);
+  const tombstones = replacedRecords.map((replaced) => ({ ...replaced, deleted: true }));
+  await saveRows(transaction, 'records', [record, ...tombstones]);
   if (patch.photoRemoteKey) await enqueuePhotoUpload(transaction, patch.photoRemoteKey);
 }
 

@@ -1,6 +1,6 @@
 import { createRoutine } from '@Test/support/factories';
 import { enterText, press, renderApp, resumeApp } from '@Test/support/renderApp';
-import { readRows } from '@Test/support/testRuntime';
+import { readLiveRows, readRows } from '@Test/support/testRuntime';
 import { screen, waitFor } from '@testing-library/react-native';
 
 async function completeAndType(note: string, now?: string) {
@@ -17,7 +17,7 @@ it('saves the note and says why there is no photo when the camera is denied', as
   await press('Camera');
 
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
-  expect(await readRows(runtime, 'records')).toMatchObject([
+  expect(await readLiveRows(runtime, 'records')).toMatchObject([
     { note: '10 min', photoRemoteKey: null },
   ]);
 });
@@ -58,7 +58,7 @@ it('saves a note begun before midnight to the earlier day', async () => {
   const [occurrence] = await readRows(runtime, 'occurrences');
   expect(occurrence?.date).toBe('2027-03-01');
   await waitFor(async () =>
-    expect(await readRows(runtime, 'records')).toMatchObject([
+    expect(await readLiveRows(runtime, 'records')).toMatchObject([
       { note: 'Just in time', occurrenceId: occurrence?.id },
     ]),
   );

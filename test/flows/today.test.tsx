@@ -8,7 +8,7 @@ import {
   createRoutine,
 } from '@Test/support/factories';
 import { enterText, press, relaunchApp, renderApp, resumeApp } from '@Test/support/renderApp';
-import { readRows } from '@Test/support/testRuntime';
+import { readLiveRows, readRows } from '@Test/support/testRuntime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 // Every render of a row renders its icon, so these calls identify the rendered rows.
@@ -149,7 +149,7 @@ it('saves a note opened at 23:59 to that day after Today has advanced', async ()
   await press('Save');
 
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
-  expect(await readRows(runtime, 'records')).toMatchObject([
+  expect(await readLiveRows(runtime, 'records')).toMatchObject([
     { occurrenceId: occurrence.id, note: 'Late' },
   ]);
 });

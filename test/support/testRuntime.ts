@@ -4,7 +4,12 @@ import { syncedTables } from '@Database/schema';
 import type { ActionContext } from '@Services/services';
 import { getRuntime, type Runtime } from '@Store/runtime';
 import { updateSettings } from '@Store/settingsStore';
-import { type Collection, COLLECTIONS, type EntityCollections } from '@Types/entities';
+import {
+  type Collection,
+  COLLECTIONS,
+  type EntityByCollection,
+  type EntityCollections,
+} from '@Types/entities';
 import type { Settings } from '@Types/settings';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
@@ -41,6 +46,14 @@ export async function readRows<C extends Collection>(
     orm.select(entityColumns[collection]).from(table).orderBy(table.id),
   );
   return rows as unknown as EntityCollections[C];
+}
+
+export async function readLiveRows<C extends Collection>(
+  context: ActionContext,
+  collection: C,
+): Promise<EntityByCollection[C][]> {
+  const rows: EntityByCollection[C][] = await readRows(context, collection);
+  return rows.filter(({ deleted }) => !deleted);
 }
 
 /** The real stores on real SQLite with a fake device. Timers and controllers are not started. */

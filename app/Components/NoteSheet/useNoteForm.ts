@@ -4,7 +4,7 @@ import { useActionRunner } from '@Hooks/useActionRunner';
 import { useFormResolver } from '@Hooks/useFormResolver';
 import type { CapturedPhoto, PhotoSource } from '@Services/Photos/photoServices';
 import { pickPhoto } from '@Store/photoActions';
-import { saveRecord } from '@Store/recordActions';
+import { createRecordTarget, saveRecord } from '@Store/recordActions';
 import type { Runtime } from '@Store/runtime';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import { useState } from 'react';
@@ -21,13 +21,7 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
   const { services } = useRuntime();
   const { runAction, isRunning } = useActionRunner();
   // Fixed at opening, so a note begun before midnight is saved to that day.
-  const [target] = useState(() => {
-    const { routineId, date, isMakeup, originalDate } = occurrence;
-    return {
-      recordId: record?.id ?? services.createUuid(),
-      occurrence: { routineId, date, isMakeup, originalDate },
-    };
-  });
+  const [target] = useState(() => createRecordTarget(services, occurrence, record));
   const [initialPhoto] = useState<PhotoDraft>(
     record?.photoRemoteKey ? { kind: 'stored', key: record.photoRemoteKey } : null,
   );
