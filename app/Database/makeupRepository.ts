@@ -1,12 +1,29 @@
 import { getEarlierDate } from '@Domain/dates';
+import { hasContent } from '@Domain/records';
 import type { Draft, Occurrence } from '@Types/entities';
 import { and, eq, gte, not } from 'drizzle-orm';
 
 import { entityColumns } from './columns';
 import type { Transaction } from './database';
+import { listRecords } from './recordRepository';
 import { saveRows } from './saveRows';
 import { occurrences } from './schema';
 import { isOneOf } from './storedRows';
+
+/** Keeps a makeup that has a note or a photo, which its tombstone would hide. */
+export async function deleteMakeups(
+  transaction: Transaction,
+  makeups: readonly Occurrence[],
+): Promise<void> {
+  if (makeups.length === 0) return;
+  const ids = makeups.map(({ id }) => id);
+  const notes = (await listRecords(transaction, ids)).filter(hasContent);
+  const tombstones = makeups
+    .filter(({ id }) => !notes.some(({ occurrenceId }) => occurrenceId === id))
+    .map((makeup) => ({ ...makeup, deleted: true }));
+  // Another device may have completed the makeup while offline, and that completion must win.
+  await saveRows(transaction, 'occurrences', tombstones, { yieldsToOtherDevices: true });
+}
 
 /**
  * Deletes the pending makeup of each of `changedRows` whose status is not `moved`. Call it in the
@@ -30,11 +47,8 @@ export async function deleteObsoleteMakeups(
         not(occurrences.deleted),
       ),
     );
-  const tombstones = pendingMakeups
-    .filter(({ routineId, originalDate }) =>
-      originals.some((row) => row.routineId === routineId && row.date === originalDate),
-    )
-    .map((makeup) => ({ ...makeup, deleted: true }));
-  // Another device may have completed the makeup while offline, and that completion must win.
-  await saveRows(transaction, 'occurrences', tombstones, { yieldsToOtherDevices: true });
+  const obsoleteMakeups = pendingMakeups.filter(({ routineId, originalDate }) =>
+    originals.some((row) => row.routineId === routineId && row.date === originalDate),
+  );
+  await deleteMakeups(transaction, obsoleteMakeups);
 }

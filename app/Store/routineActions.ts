@@ -1,4 +1,5 @@
 import type { Transaction } from '@Database/database';
+import { deleteMakeups } from '@Database/makeupRepository';
 import { listOccurrences } from '@Database/occurrenceRepository';
 import { findRoutine, listRoutines } from '@Database/routineRepository';
 import { saveRows } from '@Database/saveRows';
@@ -38,11 +39,8 @@ async function deletePendingMakeups(
   today: DateString,
 ): Promise<void> {
   const rows = await listOccurrences(transaction, { start: today, end: MAX_DATE }, [routineId]);
-  const tombstones = rows
-    .filter(({ isMakeup, status }) => isMakeup && status === 'unsettled')
-    .map((makeup) => ({ ...makeup, deleted: true }));
-  // Another device may have completed the makeup while it was offline.
-  await saveRows(transaction, 'occurrences', tombstones, { yieldsToOtherDevices: true });
+  const makeups = rows.filter(({ isMakeup, status }) => isMakeup && status === 'unsettled');
+  await deleteMakeups(transaction, makeups);
 }
 
 /** Adds a routine at the end of its category, due from today. Resolves to its ID. */
