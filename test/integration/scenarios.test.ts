@@ -1,0 +1,220 @@
+import { addDays } from '@Domain/dates';
+import { getMakeupKey } from '@Domain/missedDays';
+import { applyMerge } from '@Services/Backup/mergeRows';
+import { deleteEvent } from '@Store/eventActions';
+import { markPrompted, moveOccurrence } from '@Store/missedDayActions';
+import { completeOccurrence, setOccurrenceStatus, undoCompletion } from '@Store/occurrenceActions';
+import { createRecordTarget, saveRecord } from '@Store/recordActions';
+import { deleteRoutine, updateRoutine } from '@Store/routineActions';
+import type { CompletionRecord, EntityCollections, OccurrenceKey } from '@Types/entities';
+
+import { loseResponse, respondWith } from '../fakes/FakeNetwork';
+import { createEvent, createRoutine } from '../support/factories';
+import { insertRows, readRows } from '../support/testRuntime';
+import {
+  type Backend,
+  createChanges,
+  createPhotoBytes,
+  generateEmail,
+  startRealBackend,
+} from './backends';
+import { DAY_MS, Device, syncUntilIdle } from './Device';
+
+let backend: Backend;
+let email: string;
+let first: Device;
+let second: Device;
+/** Yesterday's occurrence of a routine that both devices have. */
+let key: OccurrenceKey;
+
+beforeAll(async () => {
+  backend = await startRealBackend();
+});
+
+afterAll(() => backend.stop());
+
+beforeEach(async () => {
+  email = generateEmail();
+  first = await Device.create('first', backend.adapter);
+  second = await Device.create('second', backend.adapter);
+  const routine = createRoutine({ createdAt: addDays(first.getToday(), -7) });
+  key = {
+    routineId: routine.id,
+    date: addDays(first.getToday(), -1),
+    isMakeup: false,
+    originalDate: null,
+  };
+  await insertRows(first.runtime, { routines: [routine] });
+  await first.signIn(email);
+  await second.signIn(email);
+});
+
+const syncBoth = () => syncUntilIdle([first, second]);
+
+function writeNote(
+  { runtime }: Device,
+  occurrence: OccurrenceKey,
+  record: CompletionRecord | null,
+  note: string,
+) {
+  const target = createRecordTarget(runtime.services, occurrence, record);
+  return saveRecord(runtime, target, { note, photoBytes: createPhotoBytes(note) });
+}
+
+function restoreRows({ runtime }: Device, rows: EntityCollections) {
+  const task = { signal: new AbortController().signal, onProgress: jest.fn() };
+  return runtime.database.write((transaction) => applyMerge(transaction, rows, task));
+}
+
+async function expectNotesAfterSync(expectedNotes: string[]): Promise<void> {
+  await syncBoth();
+  expect(await second.readCollections()).toEqual(await first.readCollections());
+  expect((await second.readJournal()).map(({ note }) => note).sort()).toEqual(expectedNotes);
+}
+
+describe('concurrent edits of one occurrence', () => {
+  test('two completions become one occurrence that keeps the note', async () => {
+    await writeNote(first, key, await completeOccurrence(first.runtime, key), 'A');
+    await completeOccurrence(second.runtime, key);
+
+    await expectNotesAfterSync(['A']);
+    expect(await readRows(second.runtime, 'occurrences')).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('a later prompt does not override a completion', async () => {
+    await completeOccurrence(first.runtime, key);
+    await markPrompted(second.runtime, key);
+    await second.sync();
+
+    await syncBoth();
+
+    expect(await readRows(second.runtime, 'occurrences')).toMatchObject([{ status: 'done' }]);
+  });
+
+  test('each device keeps its first note on a shared completion', async () => {
+    const record = await completeOccurrence(first.runtime, key);
+    await syncBoth();
+
+    await writeNote(first, key, record, 'A');
+    await writeNote(second, key, record, 'B');
+
+    await expectNotesAfterSync(['A', 'B']);
+  });
+
+  test('an undo keeps a note that its device has never shown', async () => {
+    const record = await completeOccurrence(first.runtime, key);
+    await syncBoth();
+
+    await writeNote(first, key, record, 'A');
+    await undoCompletion(second.runtime, key);
+
+    await expectNotesAfterSync(['A']);
+  });
+});
+
+describe.each([
+  [
+    'a status for the original',
+    (device: Device) => setOccurrenceStatus(device.runtime, key, 'rested'),
+  ],
+  [
+    'deactivating the routine',
+    (device: Device) => updateRoutine(device.runtime, key.routineId, { active: false }),
+  ],
+])('%s', (_description, deleteMakeup) => {
+  let makeupKey: OccurrenceKey;
+
+  beforeEach(async () => {
+    makeupKey = getMakeupKey(key, first.getToday());
+    await moveOccurrence(first.runtime, key, makeupKey.date);
+    await syncBoth();
+  });
+
+  test("keeps another device's completion of the makeup", async () => {
+    await completeOccurrence(first.runtime, makeupKey);
+    await deleteMakeup(second);
+
+    await syncBoth();
+
+    const makeups = (await readRows(second.runtime, 'occurrences')).filter(
+      ({ isMakeup }) => isMakeup,
+    );
+    expect(makeups).toMatchObject([{ status: 'done', deleted: false }]);
+  });
+
+  test("keeps another device's note on the pending makeup", async () => {
+    await writeNote(first, makeupKey, null, 'A');
+    await deleteMakeup(second);
+
+    await expectNotesAfterSync(['A']);
+  });
+
+  test("keeps the device's own note on the pending makeup", async () => {
+    await writeNote(first, makeupKey, null, 'A');
+
+    await deleteMakeup(first);
+
+    expect(await first.readJournal()).toMatchObject([{ note: 'A' }]);
+  });
+});
+
+test('a pull of several pages survives a lost response, a restart and an edit', async () => {
+  await insertRows(first.runtime, { events: Array.from({ length: 2600 }, () => createEvent()) });
+  await first.sync();
+  second.services.network.intercept('POST /sync', (forward) => forward());
+  second.services.network.intercept('POST /sync', loseResponse);
+  await second.sync();
+  expect(await readRows(second.runtime, 'events')).toHaveLength(2000);
+
+  await second.restart();
+  await writeNote(second, key, null, 'A');
+
+  await expectNotesAfterSync(['A']);
+  expect(await readRows(second.runtime, 'events')).toHaveLength(2600);
+});
+
+describe('after the server has purged a routine', () => {
+  let backupRows: EntityCollections;
+
+  beforeEach(async () => {
+    await writeNote(first, key, null, 'A');
+    await syncBoth();
+    backupRows = await first.readCollections();
+    await deleteRoutine(first.runtime, key.routineId);
+    await first.sync();
+    await backend.purge(email);
+  });
+
+  test('an edit from a device that was offline does not restore it', async () => {
+    await updateRoutine(second.runtime, key.routineId, { name: 'Renamed' });
+
+    await syncBoth();
+
+    expect(await first.readCollections()).toEqual(createChanges());
+    expect(await second.readCollections()).toEqual(createChanges());
+  });
+
+  test('a backup restores it with its note', async () => {
+    await restoreRows(first, backupRows);
+
+    await expectNotesAfterSync(['A']);
+  });
+});
+
+test('a restore undoes the deletion of a row whose `updatedAt` the server has clamped', async () => {
+  const event = createEvent();
+  first.clockSkewMs = DAY_MS;
+  await insertRows(first.runtime, { events: [event] });
+  const backupRows = await first.readCollections();
+  await first.sync();
+  await deleteEvent(first.runtime, event.id);
+  await first.sync();
+  await restoreRows(first, backupRows);
+  // Ends the sync if it keeps resending the row.
+  first.services.network.intercept('POST /sync', (forward) => forward(), 10);
+  first.services.network.intercept('POST /sync', respondWith(429));
+
+  await syncBoth();
+
+  expect(await readRows(second.runtime, 'events')).toMatchObject([{ deleted: false }]);
+});

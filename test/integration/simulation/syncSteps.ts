@@ -1,0 +1,159 @@
+import { createRandom } from '@Dev/seeds/random';
+
+import { type Interceptor, loseRequest, loseResponse, respondWith } from '../../fakes/FakeNetwork';
+import { DAY_MS, type Device } from '../Device';
+import { CATALOG_STEPS } from './catalogSteps';
+import {
+  logStep,
+  sampleItem,
+  sampleStep,
+  type Simulation,
+  type Step,
+  type WeightedSteps,
+} from './context';
+import { OCCURRENCE_STEPS } from './occurrenceSteps';
+
+export const INJECTED_COMMIT_ERROR = new Error('Injected commit failure');
+
+const EDIT_STEPS = [...CATALOG_STEPS, ...OCCURRENCE_STEPS];
+const FAULTY_ROUTES = ['POST /sync', 'POST /sync', 'POST /sync', 'PUT /photos'];
+
+const NETWORK_FAULTS: [description: string, interceptor: Interceptor][] = [
+  ['a lost request', loseRequest],
+  ['a lost response', loseResponse],
+  ['status 503', respondWith(503)],
+  ['status 429', respondWith(429)],
+  ['status 401', respondWith(401)],
+  ['a captive portal', respondWith(200, '<html></html>')],
+  [
+    'status 502 after the commit',
+    (forward, request) => forward().then(() => respondWith(502)(forward, request)),
+  ],
+];
+
+export const editRandomRow: Step = (simulation, device) =>
+  sampleStep(simulation.random, EDIT_STEPS)(simulation, device);
+
+async function syncWithInterceptor(device: Device, route: string, interceptor: Interceptor) {
+  device.services.network.intercept(route, interceptor);
+  await device.sync();
+  device.services.network.clearInterceptors();
+}
+
+/** Runs `operation` after the server has processed the sync request and before its response. */
+async function syncWithOperationInFlight(device: Device, operation: () => Promise<void>) {
+  let result = Promise.resolve();
+  await syncWithInterceptor(device, 'POST /sync', async (forward) => {
+    const response = await forward();
+    result = operation();
+    // The API client would turn a rejection into a network failure.
+    await Promise.allSettled([result]);
+    return response;
+  });
+  await result;
+}
+
+const syncNormally: Step = (simulation, device) => {
+  logStep(simulation, device, 'sync');
+  return device.sync();
+};
+
+const syncWithNetworkFault: Step = (simulation, device) => {
+  const route = sampleItem(simulation.random, FAULTY_ROUTES);
+  const [description, interceptor] = sampleItem(simulation.random, NETWORK_FAULTS);
+  logStep(simulation, device, `sync with ${description} on ${route}`);
+  return syncWithInterceptor(device, route, interceptor);
+};
+
+/** Repeats the previous edit's random choices, which usually selects a row of the request. */
+const syncWithEditInFlight: Step = async (simulation, device) => {
+  const { random, devices } = simulation;
+  const seed = random.getInteger(2 ** 31);
+  const edit = () => editRandomRow({ ...simulation, random: createRandom(seed) }, device);
+  await edit();
+  logStep(simulation, device, 'send a sync request');
+  await syncWithOperationInFlight(device, async () => {
+    await edit();
+    const otherDevice = sampleItem(
+      random,
+      devices.filter((candidate) => candidate !== device),
+    );
+    if (random.sampleBoolean(0.5)) await syncNormally(simulation, otherDevice);
+    logStep(simulation, device, 'receive the sync response');
+  });
+};
+
+const syncWithCommitFailure: Step = async (simulation, device) => {
+  logStep(simulation, device, 'sync, and fail to commit the response');
+  const { sqlite } = device.services;
+  await syncWithOperationInFlight(device, async () => {
+    sqlite.writeError = INJECTED_COMMIT_ERROR;
+  });
+  sqlite.writeError = null;
+};
+
+const signOutDuringSync: Step = async (simulation, device) => {
+  logStep(simulation, device, 'sync, and sign out before the response');
+  await syncWithOperationInFlight(device, () => device.runtime.account.signOut());
+  if (device.runtime.settingsStore.getState().mode === 'cloud') return;
+  await editRandomRow(simulation, device);
+  logStep(simulation, device, 'sign in');
+  await device.signIn(simulation.email);
+};
+
+/** The request never settles, so the previous runtime stops there as a killed process does. */
+const restartDuringSync: Step = async (simulation, device) => {
+  const route = sampleItem(simulation.random, FAULTY_ROUTES);
+  logStep(simulation, device, `sync, and restart before the response to ${route}`);
+  const { network } = device.services;
+  await new Promise((resolve, reject) => {
+    network.intercept(route, (forward) => new Promise(() => void forward().then(resolve, reject)));
+    device.sync().then(resolve, reject);
+  });
+  network.clearInterceptors();
+  await device.restart();
+};
+
+const syncWithDelayedRequest: Step = (simulation, device) => {
+  logStep(simulation, device, 'sync with a request that is delayed past its timeout');
+  return syncWithInterceptor(device, 'POST /sync', (forward, request) => {
+    // Closing the session cannot recall a request that is already on the network.
+    simulation.delayedRequests.push(() =>
+      device.services.network.server({ ...request, signal: undefined }),
+    );
+    return loseRequest(forward, request);
+  });
+};
+
+export async function deliverDelayedRequests({ delayedRequests, log }: Simulation): Promise<void> {
+  for (const deliver of delayedRequests.splice(0)) {
+    log.push('server: receive a delayed request');
+    await deliver();
+  }
+}
+
+const changeConnectivity: Step = async (simulation, device) => {
+  const isOnline = simulation.random.sampleBoolean(0.5);
+  logStep(simulation, device, isOnline ? 'go online' : 'go offline');
+  device.services.network.setOnline(isOnline);
+};
+
+export const changeClock: Step = async (simulation, device) => {
+  const dayCount = sampleItem(simulation.random, [-1, 0, 0, 1]);
+  logStep(simulation, device, `set the clock skew to ${dayCount} days`);
+  device.clockSkewMs = dayCount * DAY_MS;
+};
+
+export const SIMULATION_STEPS: WeightedSteps = [
+  [58, editRandomRow],
+  [16, syncNormally],
+  [7, syncWithNetworkFault],
+  [5, syncWithEditInFlight],
+  [1, syncWithCommitFailure],
+  [1, signOutDuringSync],
+  [3, restartDuringSync],
+  [1, syncWithDelayedRequest],
+  [2, deliverDelayedRequests],
+  [4, changeConnectivity],
+  [2, changeClock],
+];
