@@ -29,10 +29,18 @@ function generateDatabaseUrl(): string {
 }
 
 async function readPort(log: Readable): Promise<number> {
-  const signal = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
-  for await (const line of createInterface({ input: log, signal })) {
-    const { msg, port } = JSON.parse(line) as { msg: string; port: number };
-    if (msg === 'server listening') return port;
+  const lines = createInterface(log);
+  const timer = setTimeout(() => lines.close(), STARTUP_TIMEOUT_MS);
+  try {
+    for await (const line of lines) {
+      const { msg, port } = JSON.parse(line) as { msg: string; port: number };
+      if (msg === 'server listening') return port;
+    }
+  } finally {
+    clearTimeout(timer);
+    lines.close();
+    // The server logs each request, and a full pipe would block it.
+    log.resume();
   }
   throw new Error(
     `The server exited, or did not listen within ${STARTUP_TIMEOUT_MS} ms. ` +
@@ -70,8 +78,6 @@ export async function startRealServer(): Promise<RealServer> {
 
   try {
     const baseUrl = `http://127.0.0.1:${await readPort(child.stdout)}`;
-    // The server logs each request, and a full pipe would block it.
-    child.stdout.resume();
     const { status } = await fetch(`${baseUrl}/health`);
     if (status !== 200) throw new Error(`GET ${baseUrl}/health returned status ${status}`);
     return { baseUrl, stop, purge: () => runScript('dev/purge.ts', '--days', '30') };
