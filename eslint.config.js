@@ -25,6 +25,11 @@ const DEV_IMPORTS = {
   message: 'Production code must not import dev/ or test/.',
 };
 
+const ZOD_IMPORTS = {
+  regex: '^zod(?!/v3$)',
+  message: 'Import zod/v3: the other entry points bundle every zod locale.',
+};
+
 function createLayerConfig(directories, layerIndex) {
   const isViewLayer = layerIndex > LAYERS.findIndex((layer) => layer.includes('Store'));
   const forbidden = [...LAYERS.slice(layerIndex + 1).flat(), ...(isViewLayer ? ['Database'] : [])];
@@ -35,7 +40,9 @@ function createLayerConfig(directories, layerIndex) {
   return {
     files: directories.map((directory) => `app/${directory}/**`),
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, layerImports] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ZOD_IMPORTS, layerImports] }],
+    },
   };
 }
 

@@ -1,6 +1,6 @@
 import { MAX_LENGTH } from '@Constants/limits';
 import { CATEGORY_COLORS, REPEAT_TYPES, type Schedule } from '@Types/entities';
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { sanitizeText } from './sanitizeText';
 import { measureLength } from './text';
@@ -14,19 +14,20 @@ function describeViolation(params: InputViolation) {
 }
 
 function createTextSchema(max: number) {
-  return z.string().check(
-    z.overwrite(sanitizeText),
-    z.refine((text) => measureLength(text) <= max, describeViolation({ rule: 'tooLong', max })),
-  );
+  return z
+    .string()
+    .transform(sanitizeText)
+    .refine((text) => measureLength(text) <= max, describeViolation({ rule: 'tooLong', max }));
 }
 
 function createNameSchema(max: number) {
-  return createTextSchema(max).check(
-    z.refine((text) => text !== '', describeViolation({ rule: 'required' })),
+  return createTextSchema(max).refine(
+    (text) => text !== '',
+    describeViolation({ rule: 'required' }),
   );
 }
 
-const timeSchema = z.iso.time({ precision: -1 });
+const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const noteSchema = createTextSchema(MAX_LENGTH.note);
 
@@ -37,31 +38,32 @@ export const categoryInputSchema = z.object({
 
 export const eventInputSchema = z.object({
   title: createNameSchema(MAX_LENGTH.eventTitle),
-  date: z.iso.date(),
+  date: z.string().date(),
   time: z.nullable(timeSchema),
   /** An empty note is stored as null. */
   note: noteSchema,
-  reminderOffsetMin: z.nullable(z.int().check(z.gte(0))),
+  reminderOffsetMin: z.nullable(z.number().int().safe().min(0)),
 });
 
-const routineFieldsSchema = z.object({
+export const routineFieldsSchema = z.object({
   name: createNameSchema(MAX_LENGTH.routineName),
-  iconName: z.string().check(z.overwrite(sanitizeText)),
+  iconName: z.string().transform(sanitizeText),
   categoryId: z.nullable(z.string()),
   repeatType: z.enum(REPEAT_TYPES),
-  weekdays: z.array(z.int().check(z.gte(0), z.lte(6))),
+  weekdays: z.array(z.number().int().min(0).max(6)),
   reminderTime: z.nullable(timeSchema),
   active: z.boolean(),
 });
 
-const weekdayCheck = z.refine<Partial<Schedule>>(
-  ({ repeatType, weekdays = [] }) => repeatType !== 'weekdays' || weekdays.length > 0,
-  { path: ['weekdays'], ...describeViolation({ rule: 'weekdayRequired' }) },
-);
+function hasWeekday({ repeatType, weekdays = [] }: Partial<Schedule>): boolean {
+  return repeatType !== 'weekdays' || weekdays.length > 0;
+}
 
-export const routineInputSchema = routineFieldsSchema.check(weekdayCheck);
+const weekdayIssue = { path: ['weekdays'], ...describeViolation({ rule: 'weekdayRequired' }) };
+
+export const routineInputSchema = routineFieldsSchema.refine(hasWeekday, weekdayIssue);
 /** A patch that sets `repeatType` to `weekdays` must include `weekdays`. */
-export const routinePatchSchema = z.partial(routineFieldsSchema).check(weekdayCheck);
+export const routinePatchSchema = routineFieldsSchema.partial().refine(hasWeekday, weekdayIssue);
 
 export type CategoryInput = z.infer<typeof categoryInputSchema>;
 export type EventInput = z.infer<typeof eventInputSchema>;

@@ -2,13 +2,13 @@ import type { InputViolation } from '@Domain/inputSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { FieldValues, Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { useFormatter } from './useFormatter';
 
 /** A react-hook-form resolver for a schema from `inputSchemas`, with translated messages. */
 export function useFormResolver<Values extends FieldValues>(
-  schema: z.ZodMiniType<Values, Values>,
+  schema: z.ZodType<Values, z.ZodTypeDef, Values>,
 ): Resolver<Values> {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -25,7 +25,11 @@ export function useFormResolver<Values extends FieldValues>(
   }
 
   return zodResolver(schema, {
-    error: (issue) =>
-      issue.code === 'custom' ? translateViolation(issue.params as InputViolation) : undefined,
+    path: [],
+    async: false,
+    errorMap: (issue, { defaultError }) => ({
+      message:
+        issue.code === 'custom' ? translateViolation(issue.params as InputViolation) : defaultError,
+    }),
   });
 }

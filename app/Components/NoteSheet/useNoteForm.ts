@@ -9,7 +9,7 @@ import type { Runtime } from '@Store/runtime';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 
 const noteFormSchema = z.object({ note: noteSchema });
 

@@ -1,7 +1,7 @@
 import type { ApiSchemas } from '@Types/account';
 import type { paths } from '@Types/api.generated';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 
 import type { ApiConfig } from '../Auth/accountServices';
 import { ApiError } from './apiError';
@@ -34,7 +34,7 @@ const hasNoContent = ({ status }: AxiosResponse) => status === 204;
 const hasPhoto = ({ status, headers }: AxiosResponse) =>
   status === 200 && headers['content-type'] === PHOTO_CONTENT_TYPE;
 
-function hasBody(schema: ZodMiniType) {
+function hasBody(schema: ZodType) {
   return ({ status, data }: AxiosResponse) => status === 200 && schema.safeParse(data).success;
 }
 

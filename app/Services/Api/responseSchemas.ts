@@ -1,4 +1,4 @@
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 
 // A captive portal or proxy can answer 200 with its own page, which must not count as success.
 // These check the envelope only: the server has validated the rows.
@@ -15,7 +15,7 @@ export const refreshResponseSchema = z.object({ accessToken: z.string() });
 
 export const syncResponseSchema = z.object({
   serverTime: z.string(),
-  serverClockTime: z.iso.datetime(),
+  serverClockTime: z.string().datetime(),
   hasMore: z.boolean(),
   changes: z.record(z.string(), rowsSchema),
   rejectedRows: rowsSchema,

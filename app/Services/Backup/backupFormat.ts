@@ -2,7 +2,7 @@ import {
   categoryInputSchema,
   eventInputSchema,
   noteSchema,
-  routineInputSchema,
+  routineFieldsSchema,
 } from '@Domain/inputSchemas';
 import {
   type Collection,
@@ -10,7 +10,7 @@ import {
   OCCURRENCE_STATUSES,
   RESOLUTIONS,
 } from '@Types/entities';
-import { z } from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** Increment it for any change that an older release would misread, and keep reading version 1. */
 export const FORMAT_VERSION = 1;
@@ -21,13 +21,13 @@ export function getPhotoEntryName(key: string): string {
 }
 
 // A photo key becomes a file name, so this pattern also keeps it inside the photo directory.
-const idSchema = z.string().check(z.regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/));
-const dateSchema = z.iso.date();
-const timestampSchema = z.iso.datetime({ precision: 3 });
+const idSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+const dateSchema = z.string().date();
+const timestampSchema = z.string().datetime({ precision: 3 });
 const syncedFields = { id: idSchema, updatedAt: timestampSchema, deleted: z.literal(false) };
-const { repeatType, weekdays, active } = routineInputSchema.shape;
+const { repeatType, weekdays, active } = routineFieldsSchema.shape;
 
-export const versionSchema = z.object({ formatVersion: z.int().check(z.gte(1)) });
+export const versionSchema = z.object({ formatVersion: z.number().int().min(1) });
 
 /** The rows are validated separately, in chunks. */
 export const documentSchema = z.object({
@@ -40,13 +40,17 @@ export const documentSchema = z.object({
 });
 
 /** Built on the editors' rules, so that every restored row can be edited and synced. */
-export const rowSchemas: { [C in Collection]: z.ZodMiniType<EntityByCollection[C]> } = {
-  categories: z.object({ ...syncedFields, ...categoryInputSchema.shape, sortIndex: z.int() }),
+export const rowSchemas: { [C in Collection]: z.ZodType<EntityByCollection[C]> } = {
+  categories: z.object({
+    ...syncedFields,
+    ...categoryInputSchema.shape,
+    sortIndex: z.number().int().safe(),
+  }),
   routines: z.object({
     ...syncedFields,
-    ...routineInputSchema.shape,
+    ...routineFieldsSchema.shape,
     categoryId: z.nullable(idSchema),
-    sortIndex: z.int(),
+    sortIndex: z.number().int().safe(),
     createdAt: dateSchema,
     previousSchedules: z.array(z.object({ endDate: dateSchema, repeatType, weekdays, active })),
   }),

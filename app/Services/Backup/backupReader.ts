@@ -1,5 +1,5 @@
 import type { Collection, EntityByCollection, EntityCollections, Timestamp } from '@Types/entities';
-import type { z } from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import {
   documentSchema,
@@ -23,7 +23,7 @@ interface Backup {
   missingPhotoCount: number;
 }
 
-function parseValue<Output>(schema: z.ZodMiniType<Output>, value: unknown, ...path: PropertyKey[]) {
+function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, ...path: PropertyKey[]) {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const fullPath = [...path, ...(result.error.issues[0]?.path ?? [])];
