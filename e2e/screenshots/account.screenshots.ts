@@ -145,7 +145,8 @@ for (const [language, strings, width, appearance] of [
     await clickButton(page, account.merge.merge);
     await captureWithText(page, `${language}-synced`, account.status.synced);
     await clickButton(page, account.signOut.subtitle);
-    await captureWithText(page, `${language}-sign-out`, account.signOut.keep);
+    await expect(page.getByRole('button', { name: account.signOut.keep })).toBeEnabled();
+    await captureScreenshot(page, `account-${language}-sign-out`);
     await cancelDialog(page, common.cancel);
     await clickButton(page, account.deleteAccount.subtitle);
     await captureScreenshot(page, `account-${language}-delete-account`);

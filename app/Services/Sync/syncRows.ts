@@ -18,7 +18,7 @@ export interface SyncProgress {
 }
 
 /** One request's rows with its response. */
-export interface Exchange {
+interface Exchange {
   batch: readonly QueuedRow[];
   response: ApiSchemas['SyncResponse'];
   /** Null when the round trip gave no reliable measurement. */
@@ -51,8 +51,11 @@ export async function saveExchange(
   await applyResponse(transaction, batch, response);
 }
 
-function countPulledRows({ changes }: ApiSchemas['SyncResponse']): number {
-  return COLLECTIONS.reduce((total, collection) => total + changes[collection].length, 0);
+/** Excludes the server's corrections of the pushed rows. */
+function countPulledRows({ batch, response }: Exchange): number {
+  const pushedIds = new Set(batch.map(({ row }) => row.id));
+  const ids = COLLECTIONS.flatMap((collection) => response.changes[collection].map(({ id }) => id));
+  return ids.filter((id) => !pushedIds.has(id)).length;
 }
 
 /** Pushes and pulls until the queue is empty and the last page is applied. */
@@ -78,7 +81,7 @@ export async function syncRows(
     });
     ({ hasMore, serverTime: since } = exchange.response);
     progress.sentRowCount += batch.length;
-    progress.receivedRowCount += countPulledRows(exchange.response);
+    progress.receivedRowCount += countPulledRows(exchange);
     batch = await session.write(async (transaction) => {
       await saveExchange(transaction, exchange);
       // Rows pushed between pages would come back on a later page.

@@ -15,7 +15,7 @@ import { startSyncTriggers } from './syncTriggers';
 export type AccountController = ReturnType<typeof createAccountController>;
 
 /** `unconfirmed`: no response arrived, so the server may have deleted the account. */
-export type AccountDeletionResult = 'deleted' | 'failed' | 'unconfirmed';
+type AccountDeletionResult = 'deleted' | 'failed' | 'unconfirmed';
 
 export function createAccountController(core: CoreRuntime, reminders: EraseContext['reminders']) {
   const { services, settingsStore } = core;

@@ -25,7 +25,7 @@ export function SignedInContent({ email }: { email: string }) {
         <Row gap="md">
           <Icon name="person-circle" size={48} color={onHero} />
           <Column flex={1}>
-            <Text variant="row" color={onHero}>
+            <Text variant="row" color={onHero} numberOfLines={1} ellipsizeMode="middle">
               {email}
             </Text>
             <Text variant="caption" color={onHero}>
