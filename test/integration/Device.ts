@@ -9,6 +9,7 @@ import { COLLECTIONS, type DateString, type EntityCollections } from '@Types/ent
 import type { JournalEntry } from '@Types/journal';
 import type { AxiosAdapter } from 'axios';
 
+import type { Interceptor } from '../fakes/FakeNetwork';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { readRows } from '../support/testRuntime';
 
@@ -51,6 +52,25 @@ export class Device {
 
   sync(): Promise<void> {
     return this.runtime.account.syncNow();
+  }
+
+  async syncWithInterceptor(route: string, interceptor: Interceptor): Promise<void> {
+    this.services.network.intercept(route, interceptor);
+    await this.sync();
+    this.services.network.clearInterceptors();
+  }
+
+  /** Runs `operation` after the server has processed the sync request and before its response. */
+  async syncWithOperationInFlight(operation: () => Promise<void>): Promise<void> {
+    let result = Promise.resolve();
+    await this.syncWithInterceptor('POST /sync', async (forward) => {
+      const response = await forward();
+      result = operation();
+      // The API client would turn a rejection into a network failure.
+      await Promise.allSettled([result]);
+      return response;
+    });
+    await result;
   }
 
   /** Keeps only what outlives a process: the database, the photo files and the tokens. */

@@ -1,3 +1,4 @@
+import { createTestCredential } from '@Dev/testLogin';
 import { addDays } from '@Domain/dates';
 import { getMakeupKey } from '@Domain/missedDays';
 import { applyMerge } from '@Services/Backup/mergeRows';
@@ -172,6 +173,36 @@ test('a pull of several pages survives a lost response, a restart and an edit', 
   await expectNotesAfterSync(['A']);
   expect(await readRows(second.runtime, 'events')).toHaveLength(2600);
 });
+
+test.each([
+  ['merge', ['Local', 'Other account']],
+  ['discard', ['Other account']],
+] as const)(
+  'a response of the previous account is ignored after %s',
+  async (choice, expectedTitles) => {
+    const otherEmail = generateEmail();
+    const otherDevice = await Device.create('other', backend.adapter);
+    await insertRows(otherDevice.runtime, { events: [createEvent({ title: 'Other account' })] });
+    await otherDevice.signIn(otherEmail);
+    await insertRows(second.runtime, { events: [createEvent({ title: 'Previous account' })] });
+    await second.sync();
+    await insertRows(first.runtime, { events: [createEvent({ title: 'Local' })] });
+    first.services.googleSignIn.requestCredential.mockResolvedValue(
+      createTestCredential(otherEmail),
+    );
+
+    await first.syncWithOperationInFlight(async () => {
+      await first.runtime.account.signOut();
+      const result = await first.runtime.account.signIn();
+      if (result.status === 'choiceRequired') await result.pending[choice]();
+    });
+    await syncUntilIdle([first, otherDevice]);
+
+    const collections = await first.readCollections();
+    expect(collections.events.map(({ title }) => title).sort()).toEqual(expectedTitles);
+    expect(await otherDevice.readCollections()).toEqual(collections);
+  },
+);
 
 describe('after the server has purged a routine', () => {
   let backupRows: EntityCollections;

@@ -137,11 +137,13 @@ const answerMissedDayPrompt: ItemStep = async (simulation, device, item) => {
   if (isMovable) await moveOccurrence(runtime, key, today);
 };
 
+export const addRandomPhoto = bindToAgendaItem(addPhoto);
+
 export const OCCURRENCE_STEPS: WeightedSteps = [
   [20, bindToAgendaItem(toggleCompletion)],
   [10, bindToAgendaItem(changeStatus)],
   [22, bindToAgendaItem(answerMissedDayPrompt)],
   [22, bindToAgendaItem(writeNote)],
-  [5, bindToAgendaItem(addPhoto)],
+  [3, addRandomPhoto],
   [2, bindToAgendaItem(deleteNote)],
 ];

@@ -11,12 +11,11 @@ import {
   type Step,
   type WeightedSteps,
 } from './context';
-import { OCCURRENCE_STEPS } from './occurrenceSteps';
+import { addRandomPhoto, OCCURRENCE_STEPS } from './occurrenceSteps';
 
 export const INJECTED_COMMIT_ERROR = new Error('Injected commit failure');
 
 const EDIT_STEPS = [...CATALOG_STEPS, ...OCCURRENCE_STEPS];
-const FAULTY_ROUTES = ['POST /sync', 'POST /sync', 'POST /sync', 'PUT /photos'];
 
 const NETWORK_FAULTS: [description: string, interceptor: Interceptor][] = [
   ['a lost request', loseRequest],
@@ -34,23 +33,11 @@ const NETWORK_FAULTS: [description: string, interceptor: Interceptor][] = [
 export const editRandomRow: Step = (simulation, device) =>
   sampleStep(simulation.random, EDIT_STEPS)(simulation, device);
 
-async function syncWithInterceptor(device: Device, route: string, interceptor: Interceptor) {
-  device.services.network.intercept(route, interceptor);
-  await device.sync();
-  device.services.network.clearInterceptors();
-}
-
-/** Runs `operation` after the server has processed the sync request and before its response. */
-async function syncWithOperationInFlight(device: Device, operation: () => Promise<void>) {
-  let result = Promise.resolve();
-  await syncWithInterceptor(device, 'POST /sync', async (forward) => {
-    const response = await forward();
-    result = operation();
-    // The API client would turn a rejection into a network failure.
-    await Promise.allSettled([result]);
-    return response;
-  });
-  await result;
+/** Selects the route for a fault, and queues a photo when it is the upload. */
+async function prepareFaultyRoute(simulation: Simulation, device: Device): Promise<string> {
+  if (simulation.random.sampleBoolean(0.6)) return 'POST /sync';
+  await addRandomPhoto(simulation, device);
+  return 'PUT /photos';
 }
 
 const syncNormally: Step = (simulation, device) => {
@@ -58,21 +45,26 @@ const syncNormally: Step = (simulation, device) => {
   return device.sync();
 };
 
-const syncWithNetworkFault: Step = (simulation, device) => {
-  const route = sampleItem(simulation.random, FAULTY_ROUTES);
+const syncWithNetworkFault: Step = async (simulation, device) => {
+  const route = await prepareFaultyRoute(simulation, device);
   const [description, interceptor] = sampleItem(simulation.random, NETWORK_FAULTS);
   logStep(simulation, device, `sync with ${description} on ${route}`);
-  return syncWithInterceptor(device, route, interceptor);
+  return device.syncWithInterceptor(route, interceptor);
 };
 
-/** Repeats the previous edit's random choices, which usually selects a row of the request. */
+/** Both edits make the same random choices, so the second usually changes a row of the request. */
 const syncWithEditInFlight: Step = async (simulation, device) => {
   const { random, devices } = simulation;
   const seed = random.getInteger(2 ** 31);
   const edit = () => editRandomRow({ ...simulation, random: createRandom(seed) }, device);
   await edit();
+  if (random.sampleBoolean(0.5)) {
+    // The response to the retry then contains the first edit, which must not replace the second.
+    logStep(simulation, device, 'sync with a lost response');
+    await device.syncWithInterceptor('POST /sync', loseResponse);
+  }
   logStep(simulation, device, 'send a sync request');
-  await syncWithOperationInFlight(device, async () => {
+  await device.syncWithOperationInFlight(async () => {
     await edit();
     const otherDevice = sampleItem(
       random,
@@ -86,7 +78,7 @@ const syncWithEditInFlight: Step = async (simulation, device) => {
 const syncWithCommitFailure: Step = async (simulation, device) => {
   logStep(simulation, device, 'sync, and fail to commit the response');
   const { sqlite } = device.services;
-  await syncWithOperationInFlight(device, async () => {
+  await device.syncWithOperationInFlight(async () => {
     sqlite.writeError = INJECTED_COMMIT_ERROR;
   });
   sqlite.writeError = null;
@@ -94,7 +86,7 @@ const syncWithCommitFailure: Step = async (simulation, device) => {
 
 const signOutDuringSync: Step = async (simulation, device) => {
   logStep(simulation, device, 'sync, and sign out before the response');
-  await syncWithOperationInFlight(device, () => device.runtime.account.signOut());
+  await device.syncWithOperationInFlight(() => device.runtime.account.signOut());
   if (device.runtime.settingsStore.getState().mode === 'cloud') return;
   await editRandomRow(simulation, device);
   logStep(simulation, device, 'sign in');
@@ -103,7 +95,7 @@ const signOutDuringSync: Step = async (simulation, device) => {
 
 /** The request never settles, so the previous runtime stops there as a killed process does. */
 const restartDuringSync: Step = async (simulation, device) => {
-  const route = sampleItem(simulation.random, FAULTY_ROUTES);
+  const route = await prepareFaultyRoute(simulation, device);
   logStep(simulation, device, `sync, and restart before the response to ${route}`);
   const { network } = device.services;
   await new Promise((resolve, reject) => {
@@ -116,7 +108,7 @@ const restartDuringSync: Step = async (simulation, device) => {
 
 const syncWithDelayedRequest: Step = (simulation, device) => {
   logStep(simulation, device, 'sync with a request that is delayed past its timeout');
-  return syncWithInterceptor(device, 'POST /sync', (forward, request) => {
+  return device.syncWithInterceptor('POST /sync', (forward, request) => {
     // Closing the session cannot recall a request that is already on the network.
     simulation.delayedRequests.push(() =>
       device.services.network.server({ ...request, signal: undefined }),
