@@ -45,13 +45,14 @@ export class InMemoryAccount {
     now: Date,
     pageSize: number,
   ): ApiSchemas['SyncResponse'] {
+    const sinceSequence = since === null ? 0 : Date.parse(since);
     const previousSequence = this.sequence++;
     const rejectedRows: ApiSchemas['RejectedRow'][] = [];
     const corrections: Entry[] = [];
     for (const collection of COLLECTIONS) {
       for (const { isRestore = false, ...row } of changes[collection]) {
         if (isValid(row)) {
-          const entry = this.mergeRow(collection, row, isRestore, now);
+          const entry = this.mergeRow(collection, row, isRestore, sinceSequence, now);
           if (entry.row !== row) corrections.push(entry);
         } else {
           rejectedRows.push({ collection, id: row.id, status: 422, code: 'invalid_row' });
@@ -59,7 +60,6 @@ export class InMemoryAccount {
       }
     }
 
-    const sinceSequence = since === null ? 0 : Date.parse(since);
     const unseenEntries = [...this.entries.values()]
       .filter(({ sequence }) => sequence > sinceSequence && sequence <= previousSequence)
       .sort((first, second) => first.sequence - second.sequence);
@@ -95,13 +95,21 @@ export class InMemoryAccount {
   }
 
   /** Returns the entry that is stored afterwards. */
-  private mergeRow(collection: Collection, pushed: Row, isRestore: boolean, now: Date): Entry {
+  private mergeRow(
+    collection: Collection,
+    pushed: Row,
+    isRestore: boolean,
+    sinceSequence: number,
+    now: Date,
+  ): Entry {
     const stored = this.entries.get(pushed.id);
     const hasLiveRoutine = 'routineId' in pushed && this.entries.get(pushed.routineId)?.row;
     if (stored?.row === null && !isRestore && !hasLiveRoutine) return stored;
     if (stored?.clampedFrom === pushed.updatedAt) return stored;
 
     const isClamped = Date.parse(pushed.updatedAt) > now.getTime() + MAX_CLOCK_SKEW_MS;
+    const isUnseen = stored && stored.sequence > sinceSequence;
+    if (isClamped && isUnseen && pushed.updatedAt < (stored.clampedFrom ?? '')) return stored;
     const row = isClamped ? { ...pushed, updatedAt: now.toISOString() } : pushed;
     if (stored?.row && stored.row.updatedAt >= row.updatedAt) return stored;
     const clampedFrom = isClamped ? pushed.updatedAt : stored?.clampedFrom;

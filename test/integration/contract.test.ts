@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import { createTestCredential } from '@Dev/testLogin';
 import { type ApiClient, createApiClient } from '@Services/Api/apiClient';
@@ -22,6 +23,8 @@ import {
 } from './backends';
 
 const MINUTE_MS = 60_000;
+/** Rows that are clamped in the same millisecond tie. */
+const CLOCK_TICK_MS = 2;
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
 type Changes = Partial<ApiSchemas['Changes']>;
@@ -198,6 +201,22 @@ describe.each([
       ];
       await sync({ events });
       expect((await sync({ events: [event] })).changes.events).toEqual(events);
+    });
+
+    test('does not let a delayed row overwrite a later clamped edit', async () => {
+      const event = createEvent(getTimestamp(600));
+      await sync({ events: [{ ...event, ...getTimestamp(601), title: 'Later' }] });
+      await setTimeout(CLOCK_TICK_MS);
+      await sync({ events: [event] });
+      expect((await sync()).changes.events).toMatchObject([{ title: 'Later' }]);
+    });
+
+    test('stores the edit of a pulled row that a clock further ahead had written', async () => {
+      const event = createEvent(getTimestamp(1200));
+      const { serverTime } = await sync({ events: [event] });
+      await setTimeout(CLOCK_TICK_MS);
+      await sync({ events: [{ ...event, ...getTimestamp(600), title: 'Later' }] }, serverTime);
+      expect((await sync()).changes.events).toMatchObject([{ title: 'Later' }]);
     });
 
     test.each([{ title: 'a\0b' }, { date: '2027-02-30' }])(

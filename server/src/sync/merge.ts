@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time.js';
-import { createStoredRow, formatRowKey, type StoredRow } from './storedRow.js';
+import { createStoredRow, formatRowKey, type CommittedRow, type StoredRow } from './storedRow.js';
 import type { PushedRow } from './validateChanges.js';
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -35,33 +35,39 @@ function canClearPurgeMarker({ content, isRestore }: PushedRow, rows: Map<string
 function resolveConflict(
   { collection, content }: PushedRow,
   currentRow: StoredRow | undefined,
+  isCurrentRowUnseen: boolean,
   nowMs: number,
 ): StoredRow | null {
   const pushedAtMs = Date.parse(content.updatedAt);
   // Clamping a retry to a later time would let it overwrite edits made since the first attempt.
   if (pushedAtMs === currentRow?.clampedFromMs) return null;
 
-  const row =
-    pushedAtMs > nowMs + MAX_CLOCK_SKEW_MS
-      ? createStoredRow(
-          collection,
-          { ...content, updatedAt: new Date(nowMs).toISOString() },
-          pushedAtMs,
-        )
-      : createStoredRow(collection, content, currentRow?.clampedFromMs ?? null);
+  // A delayed request can arrive after a later edit from the same clock. Clamping would reverse
+  // their order, so they are compared as pushed, unless the client has pulled the stored row.
+  const isAhead = pushedAtMs > nowMs + MAX_CLOCK_SKEW_MS;
+  if (isAhead && isCurrentRowUnseen && pushedAtMs < (currentRow?.clampedFromMs ?? 0)) return null;
+
+  const row = isAhead
+    ? createStoredRow(
+        collection,
+        { ...content, updatedAt: new Date(nowMs).toISOString() },
+        pushedAtMs,
+      )
+    : createStoredRow(collection, content, currentRow?.clampedFromMs ?? null);
   return currentRow?.content && currentRow.updatedAtMs >= row.updatedAtMs ? null : row;
 }
 
 /** Applies `pushedRows` in order, so the same ID may occur more than once. */
 export function mergeRows(
   pushedRows: PushedRow[],
-  storedRows: StoredRow[],
+  storedRows: CommittedRow[],
+  sinceMs: number,
   nowMs: number,
 ): MergeResult {
   const previousRows = new Map(
     storedRows.map((row) => [formatRowKey(row.collection, row.id), row]),
   );
-  const currentRows = new Map(previousRows);
+  const currentRows = new Map<string, StoredRow>(previousRows);
   const correctedKeys = new Set<string>();
 
   for (const pushedRow of pushedRows) {
@@ -69,7 +75,8 @@ export function mergeRows(
     const currentRow = currentRows.get(key);
     const staysPurged =
       currentRow?.content === null && !canClearPurgeMarker(pushedRow, currentRows);
-    const row = staysPurged ? null : resolveConflict(pushedRow, currentRow, nowMs);
+    const isUnseen = (previousRows.get(key)?.serverUpdatedAtMs ?? 0) > sinceMs;
+    const row = staysPurged ? null : resolveConflict(pushedRow, currentRow, isUnseen, nowMs);
     if (row) currentRows.set(key, row);
     if (row?.content?.updatedAt !== pushedRow.content.updatedAt) correctedKeys.add(key);
   }

@@ -46,6 +46,7 @@ export async function pushRows(
   { config, database, clock }: Dependencies,
   userId: string,
   pushedRows: PushedRow[],
+  sinceMs: number,
 ): Promise<PushResult> {
   if (pushedRows.length === 0) {
     return createUnchangedResult(requireAccount(await findAccount(database, userId)), []);
@@ -55,7 +56,7 @@ export async function pushRows(
     const account = requireAccount(await lockAccount(transaction, userId));
     const storedRows = await findRowsByIds(transaction, userId, listMergeInputIds(pushedRows));
     const nowMs = clock.now();
-    const { writes, corrections } = mergeRows(pushedRows, storedRows, nowMs);
+    const { writes, corrections } = mergeRows(pushedRows, storedRows, sinceMs, nowMs);
     if (writes.length === 0) return createUnchangedResult(account, corrections);
 
     const addedBytes = sumAddedBytes(writes);

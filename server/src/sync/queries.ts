@@ -2,7 +2,7 @@ import { and, count, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/connection.js';
 import { syncRows } from '../database/tables.js';
 import { COLLECTIONS } from './rowSchemas.js';
-import type { OutgoingRow, StoredRow } from './storedRow.js';
+import type { CommittedRow, OutgoingRow, StoredRow } from './storedRow.js';
 
 /** The rows of one user with `afterMs` < `serverUpdatedAtMs` <= `throughMs`. */
 export interface PullRange {
@@ -28,7 +28,7 @@ export function findRowsByIds(
   executor: QueryExecutor,
   userId: string,
   ids: string[],
-): Promise<StoredRow[]> {
+): Promise<CommittedRow[]> {
   const stored = executor
     .select()
     .from(syncRows)
@@ -47,6 +47,7 @@ export function findRowsByIds(
       photoKey: stored.photoKey,
       updatedAtMs: stored.updatedAtMs,
       clampedFromMs: stored.clampedFromMs,
+      serverUpdatedAtMs: stored.serverUpdatedAtMs,
     })
     .from(sql`unnest(${sql.param(ids)}::uuid[]) as requested (id)`)
     .crossJoinLateral(stored);

@@ -19,11 +19,12 @@ export function createSyncRouter(dependencies: Dependencies): Router {
     const { since, changes } = parseBody(syncEnvelopeSchema, request);
     const { pushedRows, rejectedRows } = validateChanges(changes);
 
-    const push = await pushRows(dependencies, userId, pushedRows);
+    const sinceMs = since === null ? 0 : Date.parse(since);
+    const push = await pushRows(dependencies, userId, pushedRows, sinceMs);
     // The range ends before the push, so the client does not download its own rows.
     const page = await pullPage(database, {
       userId,
-      afterMs: since === null ? 0 : Date.parse(since),
+      afterMs: sinceMs,
       throughMs: push.previousCursorMs,
     });
 

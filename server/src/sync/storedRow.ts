@@ -3,6 +3,8 @@ import type { Collection, Row } from './rowSchemas.js';
 
 export type StoredRow = Omit<typeof syncRows.$inferSelect, 'userId' | 'serverUpdatedAtMs'>;
 
+export type CommittedRow = StoredRow & { serverUpdatedAtMs: number };
+
 export interface OutgoingRow {
   collection: Collection;
   id: string;
