@@ -7,7 +7,13 @@ import { applyMigrations, MIGRATIONS } from './migrate';
 const routine = createRoutine();
 const occurrence = createOccurrence(routine, '2027-03-01');
 const record = createRecord(occurrence);
-const syncState = { updated_at: routine.updatedAt, deleted: 0, revision: 2, dirty: 1, is_restore: 0 };
+const syncState = {
+  updated_at: routine.updatedAt,
+  deleted: 0,
+  revision: 2,
+  dirty: 1,
+  is_restore: 0,
+};
 
 /** One row for each table of the first migration, in that migration's columns. */
 const ROW_BY_TABLE = {
