@@ -11,7 +11,7 @@ export function AppIconImage({ theme, size }: { theme: ThemeName; size: number }
   return (
     <Image
       aria-hidden
-      alt=""
+      accessibilityLabel=""
       source={IMAGES[theme]}
       style={{ width: size, height: size, borderRadius: size * 0.23 }}
     />

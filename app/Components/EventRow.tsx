@@ -6,13 +6,16 @@ import { useReminderOffsetLabel } from '@Hooks/useReminderOffsetLabel';
 import { useNavigation } from '@react-navigation/native';
 import type { CalendarEvent } from '@Types/entities';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useCardStyles } from './Card';
 import { IconCaption } from './IconCaption';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const TIME_WIDTH = 54;
+const MAX_TIME_SCALE = 1.2;
 
 /** Opens the event's editor. */
 export function EventRow({ event, showsDate }: { event: CalendarEvent; showsDate?: boolean }) {
@@ -24,6 +27,7 @@ export function EventRow({ event, showsDate }: { event: CalendarEvent; showsDate
   const navigation = useNavigation();
   const cardStyles = useCardStyles();
   const styles = useStyles();
+  const timeWidth = TIME_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TIME_SCALE);
 
   const timeLabel = event.time === null ? t('events.allDay') : formatTime(event.time);
   const dateLabel = showsDate ? getRelativeDateLabel(event.date, 'short') : null;
@@ -41,9 +45,9 @@ export function EventRow({ event, showsDate }: { event: CalendarEvent; showsDate
         variant={event.time === null ? 'caption' : 'label'}
         weight="700"
         color={colors.accent}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_TIME_SCALE}
         isCentered
-        style={styles.time}
+        style={{ width: timeWidth, flexShrink: 0 }}
       >
         {timeLabel}
       </Text>
@@ -68,7 +72,6 @@ export function EventRow({ event, showsDate }: { event: CalendarEvent; showsDate
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 64 },
-  time: { width: 54, flexShrink: 0 },
   divider: { alignSelf: 'stretch', width: 2, borderRadius: 1, backgroundColor: colors.accent },
   captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
 }));

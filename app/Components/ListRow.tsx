@@ -1,6 +1,7 @@
 import type { IconName } from '@Constants/icons';
 import { SPACING, type TintName } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,9 +31,10 @@ export function ListGroup({ children }: PropsWithChildren) {
 
 export function ListRow({ title, subtitle, value, icon, tint, accessory, ...props }: ListRowProps) {
   const { colors, tints } = useTheme();
+  const hasRoomForIcon = useScaledWidth() >= BREAKPOINTS.veryNarrow;
   return (
     <Touchable style={styles.row} {...props}>
-      {icon && <IconTile icon={icon} tint={tint} size={36} />}
+      {icon && hasRoomForIcon && <IconTile icon={icon} tint={tint} size={36} />}
       <Column flex={1}>
         <Text variant="row" weight="500" color={tint === 'danger' ? tints.danger.solid : undefined}>
           {title}

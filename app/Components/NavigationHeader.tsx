@@ -20,7 +20,7 @@ export function NavigationHeader({ title, isModal, action }: NavigationHeaderPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap="xs" style={styles.header}>
       <IconButton
         icon={isModal ? 'close' : 'chevron-back'}
         label={t(isModal ? 'common.close' : 'common.back')}

@@ -66,7 +66,7 @@ export function Photo({
       {photo.status === 'available' ? (
         <Image
           testID="photo"
-          alt=""
+          accessibilityLabel=""
           source={{ uri: photo.uri }}
           recyclingKey={photoKey}
           cachePolicy="memory"

@@ -18,7 +18,8 @@ export function QueryFallback({ query }: { query: Pick<UseQueryResult, 'isError'
     />
   ) : (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.accent}
       style={{ flexGrow: 1, padding: SPACING.xxl }}
     />

@@ -1,38 +1,47 @@
-import { type FontWeight, getTextStyle, type TextVariant } from '@Constants/typography';
+import {
+  type FontWeight,
+  getMaxFontScale,
+  getTextStyle,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
-import { View } from 'react-native';
 import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
 
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** The library makes each digit as wide as a zero, which is wider than the font's own spacing. */
+const DIGIT_OVERLAP_EM = 0.05;
+
 interface RollingNumberProps {
+  /** A whole number. */
   value: number;
-  /** Shown in place of `value`, such as a percentage. */
-  formattedText?: string;
+  /** Static text after the digits, such as a percent sign. */
+  suffix?: string;
   variant: TextVariant;
   weight?: FontWeight;
   color?: string;
+  maxFontSizeMultiplier?: number;
 }
 
 /** Hidden from screen readers, because it renders all ten digits: label the parent instead. */
-export function RollingNumber({
-  value,
-  formattedText,
-  variant,
-  weight,
-  color,
-}: RollingNumberProps) {
+export function RollingNumber({ value, suffix, ...textProps }: RollingNumberProps) {
+  const { variant, weight, color, maxFontSizeMultiplier = getMaxFontScale(variant) } = textProps;
   const { colors, language } = useTheme();
   const textStyle = { ...getTextStyle(variant, language, weight), color: color ?? colors.text };
   return (
-    <View aria-hidden style={{ alignItems: 'flex-start' }}>
+    <Row aria-hidden>
       <AnimatedRollingNumber
         // Release builds of the library memoize each digit without its style.
         key={JSON.stringify(textStyle)}
         value={value}
-        // The library renders a space, as in the Spanish "82 %", as the digit 0.
-        formattedText={formattedText?.replace(/\s/g, '')}
         textStyle={textStyle}
+        numberTextProps={{ maxFontSizeMultiplier }}
+        digitContainerStyle={{ marginRight: -TEXT_VARIANTS[variant].fontSize * DIGIT_OVERLAP_EM }}
         spinningAnimationConfig={{ duration: 400 }}
       />
-    </View>
+      {suffix !== undefined && <Text {...textProps}>{suffix}</Text>}
+    </Row>
   );
 }

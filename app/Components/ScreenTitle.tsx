@@ -17,11 +17,11 @@ export function ScreenTitle({ title, overline, action }: ScreenTitleProps) {
     <Row gap="md" style={{ minHeight: MIN_TOUCH_SIZE }}>
       <Column flex={1}>
         {overline !== undefined && (
-          <Text variant="label" isMuted>
+          <Text variant="label" maxFontSizeMultiplier={1.5} isMuted>
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
       </Column>

@@ -13,12 +13,16 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps) {
   return (
-    <Row gap="md" justify="space-between" style={{ paddingTop: SPACING.xs }}>
+    <Row
+      justify="space-between"
+      isWrapping
+      style={{ columnGap: SPACING.md, paddingTop: SPACING.xs }}
+    >
       <Text role="heading" variant="section">
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="caption" isMuted style={{ flexShrink: 0, maxWidth: '50%' }}>
+        <Text variant="caption" isMuted>
           {detail}
         </Text>
       )}

@@ -1,5 +1,6 @@
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -17,6 +18,8 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
   const { label, options, value, onChange } = props;
   const { colors } = useTheme();
   const styles = useStyles();
+  // Equal widths would break a long label in the middle of a word.
+  const flexBasis = useScaledWidth() < BREAKPOINTS.veryNarrow ? 'auto' : 0;
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" style={styles.track}>
       {options.map((option) => {
@@ -27,7 +30,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { flexBasis }, isSelected && styles.selected]}
           >
             <Text
               variant="label"
@@ -49,7 +52,8 @@ const useStyles = createStyleHook(({ colors }) => ({
   track: { borderRadius: RADIUS.field + 2, backgroundColor: colors.surfaceMuted },
   // The border insets the highlight without shrinking the touch target.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     padding: SPACING.xs,

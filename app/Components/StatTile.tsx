@@ -1,5 +1,12 @@
+import { SPACING } from '@Constants/theme';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
+import { useWindowDimensions } from 'react-native';
+
 import { Card } from './Card';
 import { Text } from './Text';
+
+const MIN_WIDTH = 88;
+const MAX_FONT_SCALE = 1.5;
 
 interface StatTileProps {
   value: string;
@@ -9,16 +16,16 @@ interface StatTileProps {
 
 /** Place tiles in a `<Row gap="sm" align="stretch" isWrapping>`. */
 export function StatTile({ value, label, detail }: StatTileProps) {
+  const flexBasis = MIN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const paddingHorizontal = useScaledWidth() < BREAKPOINTS.narrow ? SPACING.sm : SPACING.md;
   return (
-    <Card accessible style={{ flexGrow: 1, flexBasis: 88 }}>
-      <Text variant="heading" maxFontSizeMultiplier={1.5}>
-        {value}
-      </Text>
-      <Text variant="caption" isMuted maxFontSizeMultiplier={1.5}>
+    <Card accessible style={{ flexGrow: 1, flexBasis, paddingHorizontal }}>
+      <Text variant="heading">{value}</Text>
+      <Text variant="caption" isMuted maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
       {detail !== undefined && (
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {detail}
         </Text>
       )}

@@ -1,4 +1,9 @@
-import { type FontWeight, getTextStyle, type TextVariant } from '@Constants/typography';
+import {
+  type FontWeight,
+  getMaxFontScale,
+  getTextStyle,
+  type TextVariant,
+} from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
@@ -16,7 +21,7 @@ export function Text(props: TextProps) {
   const { colors, language } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getTextStyle(variant, language, weight),
         { color: color ?? (isMuted ? colors.textMuted : colors.text), flexShrink: 1 },

@@ -37,3 +37,8 @@ export function getTextStyle(
     ? { fontSize, lineHeight, fontWeight: weight }
     : { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight] };
 }
+
+/** Headings scale less than body text, so that a long word still fits on one line. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return TEXT_VARIANTS[variant].fontSize >= TEXT_VARIANTS.heading.fontSize ? 1.5 : 2;
+}

@@ -1,9 +1,10 @@
 import { MIN_TOUCH_SIZE, SPACING } from '@Constants/theme';
+import { useScaledWidth } from '@Hooks/useScaledWidth';
 import type { AgendaItem } from '@Store/calendarQueries';
 import type { CompletionRecord } from '@Types/entities';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -15,7 +16,7 @@ import { Touchable } from '../Touchable';
 import { STATUS_TINTS, useOccurrenceLabels } from './useOccurrenceLabels';
 
 const MAX_INLINE_NOTE_LENGTH = 40;
-/** Window widths, divided by the font scale, from which these fit on the name's line. */
+/** Scaled widths from which these fit on the name's line. */
 const MIN_WIDTH = { inlineNote: 375, inlineBadge: 300 };
 
 interface OccurrenceCardProps {
@@ -27,12 +28,12 @@ interface OccurrenceCardProps {
 export const OccurrenceCard = memo(function OccurrenceCard({ item, onEdit }: OccurrenceCardProps) {
   const { id, routine, occurrence, notes } = item;
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   const { getStatusLabel, moveLabel, timeLabel } = useOccurrenceLabels(item);
   const statusLabel = getStatusLabel(occurrence.status);
-  const hasInlineBadge = width / fontScale >= MIN_WIDTH.inlineBadge;
+  const hasInlineBadge = scaledWidth >= MIN_WIDTH.inlineBadge;
   const inlineNote =
-    notes.length === 1 && width / fontScale >= MIN_WIDTH.inlineNote
+    notes.length === 1 && scaledWidth >= MIN_WIDTH.inlineNote
       ? notes.find(({ note }) => (note?.length ?? 0) <= MAX_INLINE_NOTE_LENGTH)
       : undefined;
   const captions = [moveLabel, inlineNote?.note ?? timeLabel].filter(Boolean);

@@ -34,7 +34,7 @@ export function MakeupDateGrid({ onSelect }: { onSelect: (date: DateString) => v
               ? t('common.today')
               : capitalize(formatWeekday(getWeekday(date), 'short'))}
           </Text>
-          <Text variant="heading" isCentered maxFontSizeMultiplier={1.5}>
+          <Text variant="heading" isCentered>
             {Number(date.slice(-2))}
           </Text>
         </Touchable>

@@ -1,8 +1,10 @@
 import { MAX_LENGTH } from '@Constants/limits';
+import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useDateLabels } from '@Hooks/useDateLabels';
 import { useDiscardConfirmation } from '@Hooks/useDiscardConfirmation';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 import type { CategorizedRoutine } from '@Store/routineQueries';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import { useTranslation } from 'react-i18next';
@@ -40,6 +42,11 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
   const hasContent = Boolean(record?.note ?? record?.photoRemoteKey);
   const title = isAfterCompletion ? t('note.completedTitle', { name: routine.name }) : routine.name;
 
+  const isBadgeInline = useScaledWidth() >= BREAKPOINTS.narrow;
+  const streakBadge = isAfterCompletion && streak > 0 && (
+    <Badge icon="flame" tint={routine.tint} label={t('common.dayCount', { count: streak })} />
+  );
+
   async function requestClose() {
     if (!form.hasUnsavedChanges() || (await confirmDiscard())) onClose();
   }
@@ -68,16 +75,17 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
       <Row gap="md">
         <RoutineIcon routine={routine} />
         <Column flex={1}>
-          <Text role="heading" variant="section" numberOfLines={3}>
+          <Text role="heading" variant="section">
             {title}
           </Text>
           <Text variant="caption" isMuted>
             {isAfterCompletion ? t('note.completedHint') : getRelativeDateLabel(occurrence.date)}
           </Text>
+          {!isBadgeInline && streakBadge && (
+            <Row style={{ paddingTop: SPACING.xs }}>{streakBadge}</Row>
+          )}
         </Column>
-        {isAfterCompletion && streak > 0 && (
-          <Badge icon="flame" tint={routine.tint} label={t('common.dayCount', { count: streak })} />
-        )}
+        {isBadgeInline && streakBadge}
         {!isAfterCompletion && hasContent && (
           <IconButton
             icon="trash-outline"
@@ -109,7 +117,7 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
         onAdd={(source) => void form.addPhoto(source)}
         onRemove={form.removePhoto}
       />
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" isWrapping>
         <Button
           label={t(isAfterCompletion ? 'note.skip' : 'common.cancel')}
           variant="secondary"

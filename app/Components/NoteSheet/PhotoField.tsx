@@ -38,7 +38,7 @@ export function PhotoField({ photo, isDisabled, onAdd, onRemove }: PhotoFieldPro
             <Photo photoKey={photo.key} style={styles.preview} />
           ) : (
             <Image
-              alt=""
+              accessibilityLabel=""
               source={{ uri: photo.photo.uri }}
               cachePolicy="none"
               style={styles.preview}

@@ -72,6 +72,7 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
       const note = form.getValues('note');
       await saveRecord(runtime, target, { note: getNoteChange() });
       setSavedNote(note);
+      form.resetField('note', { defaultValue: note });
       await openPicker(runtime, source);
     });
   }

@@ -7,6 +7,7 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,15 +22,16 @@ export function CreateSheet({ onClose }: { onClose: () => void }) {
   const { tints } = useTheme();
   const cardStyles = useCardStyles();
   const navigation = useNavigation();
+  const flexBasis = useScaledWidth() < BREAKPOINTS.veryNarrow ? '100%' : '40%';
   return (
     <Sheet title={t('tabs.createTitle')} onRequestClose={onClose}>
-      <Row gap="md" align="stretch">
+      <Row gap="md" align="stretch" isWrapping>
         {OPTIONS.map(({ kind, routeName, icon, tint }) => (
           <Touchable
             key={kind}
             aria-label={t(`tabs.${kind}`)}
             accessibilityHint={t(`tabs.${kind}Hint`)}
-            style={[cardStyles.card, cardStyles.large, styles.option]}
+            style={[cardStyles.card, cardStyles.large, styles.option, { flexBasis }]}
             onPress={() => {
               onClose();
               navigation.navigate(routeName);
@@ -49,5 +51,5 @@ export function CreateSheet({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, gap: SPACING.lg, overflow: 'hidden' },
+  option: { flexGrow: 1, gap: SPACING.lg, overflow: 'hidden' },
 });

@@ -37,7 +37,13 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
 
   function renderPhoto() {
     if (photo.status === 'loading') {
-      return <ActivityIndicator aria-label={t('common.loading')} color={FIXED_COLORS.onViewer} />;
+      return (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={FIXED_COLORS.onViewer}
+        />
+      );
     }
     if (photo.status !== 'available' || isDecodeFailed) {
       return (
@@ -50,7 +56,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
       <Image
         testID="viewerPhoto"
         accessible
-        alt={title ?? t('journal.photo')}
+        accessibilityLabel={title ?? t('journal.photo')}
         source={{ uri: photo.uri }}
         contentFit="contain"
         cachePolicy="none"
@@ -66,7 +72,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
   return (
     <Column
       flex={1}
-      aria-modal
+      accessibilityViewIsModal
       role="dialog"
       aria-label={t('journal.photo')}
       onAccessibilityEscape={close}

@@ -27,7 +27,7 @@ export function MonthHeader({ month, onOpenPicker, onShift }: MonthHeaderProps) 
         style={styles.title}
         onPress={onOpenPicker}
       >
-        <Text aria-live="polite" variant="section" maxFontSizeMultiplier={1.5}>
+        <Text accessibilityLiveRegion="polite" variant="section" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         <Icon name="chevron-down" size={16} />

@@ -42,6 +42,7 @@ export function MonthPickerSheet({ selectedMonth, onSelect, onClose }: MonthPick
           aria-label={capitalize(formatDate(month.start, 'monthYear'))}
           label={capitalize(formatDate(month.start, 'month'))}
           variant={isSelected ? 'primary' : unselectedVariant}
+          style={{ paddingHorizontal: 0 }}
           onPress={() => {
             onClose();
             onSelect(month);
@@ -59,7 +60,7 @@ export function MonthPickerSheet({ selectedMonth, onSelect, onClose }: MonthPick
           label={t('calendar.previousYear')}
           onPress={() => setYear(year - 1)}
         />
-        <Text role="heading" aria-live="polite" variant="heading">
+        <Text role="heading" accessibilityLiveRegion="polite" variant="heading">
           {formatDate(yearStart, 'year')}
         </Text>
         <IconButton

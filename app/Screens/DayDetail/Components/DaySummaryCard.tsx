@@ -5,15 +5,22 @@ import { ProgressRing } from '@Components/ProgressRing';
 import { Text } from '@Components/Text';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { useFormatter } from '@Hooks/useFormatter';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 
 export function DaySummaryCard({ title, progressLabel, completionRate }: AgendaHeaderProps) {
   const { colors } = useTheme();
   const { formatRate } = useFormatter();
+  const hasRoomForRing = useScaledWidth() >= BREAKPOINTS.veryNarrow;
   return (
     <HeroCard>
       <Row gap="lg">
         <Column flex={1} gap="xs">
-          <Text role="heading" aria-live="polite" variant="heading" color={colors.onHero}>
+          <Text
+            role="heading"
+            accessibilityLiveRegion="polite"
+            variant="heading"
+            color={colors.onHero}
+          >
             {title}
           </Text>
           {progressLabel !== undefined && (
@@ -22,7 +29,7 @@ export function DaySummaryCard({ title, progressLabel, completionRate }: AgendaH
             </Text>
           )}
         </Column>
-        {completionRate !== null && (
+        {completionRate !== null && hasRoomForRing && (
           <ProgressRing
             progress={completionRate}
             size={68}

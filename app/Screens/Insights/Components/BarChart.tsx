@@ -48,7 +48,7 @@ export function BarChart({ kind, bars, selectedIndex, onSelect }: BarChartProps)
     });
 
   return (
-    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+    <GestureDetector gesture={dragGesture}>
       <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View aria-hidden style={styles.drawing}>
           <Svg key={kind} width={width} height={BAR_HEIGHT}>

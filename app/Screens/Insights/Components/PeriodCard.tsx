@@ -15,6 +15,9 @@ import { View } from 'react-native';
 import { useChartLabels } from '../hooks/useChartLabels';
 import { BarChart } from './BarChart';
 
+/** At a larger scale, "100 %" would not fit beside the buttons. */
+const RATE_TEXT_PROPS = { variant: 'display', maxFontSizeMultiplier: 1.1 } as const;
+
 interface PeriodCardProps {
   summary: PeriodSummary;
   hasEarlierPeriod: boolean;
@@ -47,9 +50,13 @@ export function PeriodCard({ summary, hasEarlierPeriod, onChange }: PeriodCardPr
           </Text>
           <View accessible role="img" aria-label={t('insights.rate', { rate: formatRate(rate) })}>
             {rate === null ? (
-              <Text variant="display">{formatRate(rate)}</Text>
+              <Text {...RATE_TEXT_PROPS}>{formatRate(rate)}</Text>
             ) : (
-              <RollingNumber variant="display" value={rate} formattedText={formatRate(rate)} />
+              <RollingNumber
+                {...RATE_TEXT_PROPS}
+                value={parseInt(formatRate(rate), 10)}
+                suffix={formatRate(rate).replace(/^\d+/, '')}
+              />
             )}
           </View>
         </Column>

@@ -55,7 +55,7 @@ export function SuggestionCard({ state }: { state: SuggestionState }) {
             </Text>
           )}
         </Row>
-        <Text variant="section" color={onHero} style={styles.title}>
+        <Text variant="section" color={onHero} maxFontSizeMultiplier={1.6} style={styles.title}>
           {title}
         </Text>
         <Text color={onHero}>{message}</Text>

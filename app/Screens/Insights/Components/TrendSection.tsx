@@ -6,23 +6,20 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { TrendBadge } from '@Components/TrendBadge';
 import { SPACING } from '@Constants/theme';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 import { useTrendLabels } from '@Hooks/useTrendLabels';
 import { useNavigation } from '@react-navigation/native';
 import type { RoutineTrend } from '@Store/insightQueries';
 import type { Period } from '@Types/insights';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-
-/** Below this width, divided by the font scale, the badge moves under the name. */
-const MIN_INLINE_BADGE_WIDTH = 350;
+import { StyleSheet } from 'react-native';
 
 function TrendRow({ routine, trend, period }: RoutineTrend & { period: Period }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getRatesLabel } = useTrendLabels();
   const rates = getRatesLabel(trend);
-  const { width, fontScale } = useWindowDimensions();
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isBadgeInline = useScaledWidth() >= BREAKPOINTS.narrow;
   const badge = <TrendBadge label={trend.label} />;
   return (
     <Touchable
@@ -38,9 +35,7 @@ function TrendRow({ routine, trend, period }: RoutineTrend & { period: Period })
     >
       <RoutineIcon routine={routine} />
       <Column flex={1}>
-        <Text variant="row" numberOfLines={2}>
-          {routine.name}
-        </Text>
+        <Text variant="row">{routine.name}</Text>
         <Text variant="caption" isMuted>
           {rates}
         </Text>

@@ -53,7 +53,7 @@ export function HistoryCard({ routine, trend }: { routine: CategorizedRoutine; t
             onPress={() => setPageIndex(pageIndex + 1)}
           />
           <Column flex={1}>
-            <Text aria-live="polite" variant="caption" isMuted isCentered>
+            <Text accessibilityLiveRegion="polite" variant="caption" isMuted isCentered>
               {getRangeLabel(range)}
             </Text>
           </Column>

@@ -32,7 +32,6 @@ export function RoutineSummary({ history, period }: { history: RoutineHistory; p
           <Text
             role="heading"
             variant={routine.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-            maxFontSizeMultiplier={1.5}
           >
             {routine.name}
           </Text>

@@ -6,16 +6,20 @@ import { Row } from '@Components/Layout';
 import { QueryFallback } from '@Components/QueryFallback';
 import { RADIUS } from '@Constants/theme';
 import type { RoutineInput } from '@Domain/inputSchemas';
+import { Portal } from '@gorhom/portal';
 import { useDatabaseQuery } from '@Hooks/useDatabaseQuery';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 import { routineCatalogQuery } from '@Store/routineQueries';
 import { useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 /** Pressing the selected category again leaves the routine uncategorized. */
 export function CategoryField({ control }: { control: Control<RoutineInput> }) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
+  const { isGuarding, startGuard } = useDoubleTapGuard();
   const { field } = useController({ control, name: 'categoryId' });
   const query = useDatabaseQuery(routineCatalogQuery, undefined);
   if (!query.isSuccess) return <QueryFallback query={query} />;
@@ -48,9 +52,18 @@ export function CategoryField({ control }: { control: Control<RoutineInput> }) {
       {isAdding && (
         <CategorySheet
           categories={categories}
-          onAdded={field.onChange}
+          onAdded={(categoryId) => {
+            field.onChange(categoryId);
+            startGuard();
+          }}
           onClose={() => setIsAdding(false)}
         />
+      )}
+      {/* The sheet's Save covers the editor's Save, so this view absorbs a second tap. */}
+      {isGuarding && (
+        <Portal>
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
+        </Portal>
       )}
     </FormSection>
   );

@@ -12,7 +12,7 @@ interface NoteButtonProps extends TouchableProps {
   hasContent: boolean;
 }
 
-/** A completed routine's icon tile with a pencil badge. It opens the note sheet. */
+/** A completed routine's icon tile with a badge. It opens the note sheet. */
 export function NoteButton({ routine, hasContent, ...touchableProps }: NoteButtonProps) {
   const { t } = useTranslation();
   const { tints } = useTheme();
@@ -23,7 +23,11 @@ export function NoteButton({ routine, hasContent, ...touchableProps }: NoteButto
     <Touchable aria-label={t(labelKey, { name: routine.name })} {...touchableProps}>
       <RoutineIcon routine={routine} isSolid />
       <View style={[styles.badge, { borderColor: soft }]}>
-        <Icon name="create" size={13} color={solid} />
+        <Icon
+          name={hasContent ? 'document-text' : 'add'}
+          size={hasContent ? 12 : 16}
+          color={solid}
+        />
       </View>
     </Touchable>
   );

@@ -9,6 +9,7 @@ import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/theme';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
 import { useFormatter } from '@Hooks/useFormatter';
+import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 import { useNavigation } from '@react-navigation/native';
 import type { RoutineItem } from '@Store/todayQuery';
 import type { CompletionRecord } from '@Types/entities';
@@ -42,6 +43,7 @@ export const RoutineRow = memo(function RoutineRow(props: RoutineRowProps) {
   const navigation = useNavigation();
   const cardStyles = useCardStyles();
   const styles = useStyles();
+  const isNarrow = useScaledWidth() < BREAKPOINTS.narrow;
   const details = useRowDetails(item);
   const toggleCompletion = useCompletionToggle(item, onCompleted);
 
@@ -59,6 +61,19 @@ export const RoutineRow = memo(function RoutineRow(props: RoutineRowProps) {
           name,
           date: formatDate(occurrence.originalDate, 'weekdayShort'),
         });
+
+  const streakCounter = (
+    <Row style={styles.streak}>
+      <Icon name={isDone ? 'flame' : 'flame-outline'} size={15} color={streakColor} />
+      <RollingNumber
+        value={streak}
+        variant="label"
+        weight="600"
+        color={streakColor}
+        maxFontSizeMultiplier={1.5}
+      />
+    </Row>
+  );
 
   return (
     <Row
@@ -87,19 +102,22 @@ export const RoutineRow = memo(function RoutineRow(props: RoutineRowProps) {
         {!isDone && <RoutineIcon routine={routine} />}
         <Column flex={1}>
           <Text variant="row">{name}</Text>
-          {details.map(({ icon, text, maxLineCount }, index) => (
-            <Row key={index} gap="xs">
-              {icon && <Icon name={icon} size={13} color={colors.textMuted} />}
-              <Text variant="caption" isMuted numberOfLines={maxLineCount}>
-                {text}
-              </Text>
-            </Row>
-          ))}
+          <Row gap="sm" align="flex-end">
+            <Column flex={1}>
+              {' '}
+              {details.map(({ icon, text, maxLineCount }, index) => (
+                <Row key={index} gap="xs">
+                  {icon && <Icon name={icon} size={13} color={colors.textMuted} />}
+                  <Text variant="caption" isMuted numberOfLines={maxLineCount}>
+                    {text}
+                  </Text>
+                </Row>
+              ))}
+            </Column>
+            {isNarrow && streakCounter}
+          </Row>
         </Column>
-        <Row style={styles.streak}>
-          <Icon name={isDone ? 'flame' : 'flame-outline'} size={15} color={streakColor} />
-          <RollingNumber value={streak} variant="label" weight="600" color={streakColor} />
-        </Row>
+        {!isNarrow && streakCounter}
       </Touchable>
       <CompletionCheckbox
         label={checkboxLabel}

@@ -53,6 +53,7 @@ export function WeekStrip({ week, today }: { week: DayCompletion[]; today: DateS
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -SPACING.sm },
+  // Gives each day a 44-point target on a 320-wide display.
+  strip: { marginHorizontal: -10 },
   day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
 });

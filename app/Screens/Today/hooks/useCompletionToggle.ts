@@ -1,10 +1,9 @@
 import { useActionRunner } from '@Hooks/useActionRunner';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 import { useUndoConfirmation } from '@Hooks/useUndoConfirmation';
 import { completeOccurrence, undoCompletion } from '@Store/occurrenceActions';
 import type { RoutineItem } from '@Store/todayQuery';
 import type { CompletionRecord } from '@Types/entities';
-
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Returns the checkbox's handler. `onCompleted` is called after the check has animated. */
 export function useCompletionToggle(

@@ -1,6 +1,7 @@
 import { useRuntime } from '@Contexts/RuntimeProvider';
 import { getOccurrenceId } from '@Domain/occurrenceId';
 import { useActionRunner } from '@Hooks/useActionRunner';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 import { useOpenEditorCount } from '@Hooks/useOpenEditorCount';
 import { markPrompted, restOccurrences } from '@Store/missedDayActions';
 import { type SelectableStatus, setOccurrenceStatus } from '@Store/occurrenceActions';
@@ -8,7 +9,6 @@ import type { Runtime } from '@Store/runtime';
 import type { RoutineOccurrence } from '@Store/todayQuery';
 import { useEffect, useState } from 'react';
 
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useIsPromptAllowed } from './useIsPromptAllowed';
 
 export type MissedDayAnswer = Exclude<SelectableStatus, 'unsettled'>;
