@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { clickButton, openAccountScreen, test, waitForSync } from './support/account';
+import { openAccountScreen, test, waitForSync } from './support/account';
+import { clickButton } from './support/editors';
 import { pickLibraryPhoto } from './support/photos';
 import { expect, openApp } from './support/preview';
 

@@ -1,4 +1,3 @@
-import type { Services } from '@Services/services';
 import { use } from 'react';
 
 import { App } from '../../App';
@@ -10,21 +9,22 @@ import { installBrowserPolyfills } from './browserPolyfills';
 import { createBrowserReminderServices } from './browserReminderServices';
 import { PhoneFrame } from './PhoneFrame';
 import { preparePreview } from './preparePreview';
+import { simulateFailures } from './simulatedFailures';
 
 installBrowserPolyfills();
 
 const deviceServices = createBrowserDeviceServices();
 
-const services: Services = {
+const { services, startFailures } = simulateFailures({
   ...deviceServices,
   ...createBrowserPhotoServices(),
   ...createBrowserReminderServices(deviceServices.clock),
   ...createBrowserAccountServices(),
   ...createBrowserBackupServices(),
-};
+});
 
 // When the database cannot be opened, App shows its recovery screen.
-const preparation = preparePreview(services).catch(console.error);
+const preparation = preparePreview(services).then(startFailures, services.reportError);
 
 export function BrowserRoot() {
   use(preparation);

@@ -23,6 +23,13 @@ function ignoreCollapsableWarning() {
   };
 }
 
+const STYLE_RULES = [
+  'input, textarea { outline: none }',
+  '* { scrollbar-width: none }',
+  // expo-checkbox adds a transparent input, which would take focus inside the row's own checkbox.
+  '[role=checkbox] input { display: none }',
+];
+
 /** Adds the React Native APIs that react-native-web lacks. */
 export function installBrowserPolyfills(): void {
   installBackHandler();
@@ -34,6 +41,6 @@ export function installBrowserPolyfills(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+  style.textContent = STYLE_RULES.join('\n');
   document.head.append(style);
 }

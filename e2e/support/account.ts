@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { startRealServer } from '@Test/support/realServer';
 
+import { clickFirstButton } from './editors';
 import { expect, test as previewTest } from './preview';
 
 /** `accountOptions` are the preview options for a new account on the worker's own real server. */
@@ -23,13 +24,9 @@ export const test = previewTest.extend<
     runTest({ api: apiUrl, account: `tester.${randomUUID().slice(0, 4)}@example.com` }),
 });
 
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).click();
-}
-
 export async function openAccountScreen(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await clickButton(page, /Sync across your devices|@example\.com|Sign-in is unavailable/);
+  await clickFirstButton(page, /Sync across your devices|@example\.com|Sign-in is unavailable/);
 }
 
 export async function waitForSync(page: Page): Promise<void> {

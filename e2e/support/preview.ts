@@ -1,3 +1,8 @@
+import en from '@Locales/en.json';
+import es from '@Locales/es.json';
+import ja from '@Locales/ja.json';
+import ko from '@Locales/ko.json';
+import zh from '@Locales/zh.json';
 import { expect, type Page, test as baseTest } from '@playwright/test';
 
 export { expect };
@@ -26,18 +31,30 @@ async function emulateSafeArea(page: Page): Promise<void> {
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 44, bottom: 24 } });
 }
 
-/** Opens the preview with these query parameters. The quote is skipped unless `quote` is `show`. */
-export async function openApp(page: Page, options: Record<string, string> = {}): Promise<void> {
+/** Loads the preview with these query parameters. The quote is skipped unless `quote` is `show`. */
+export async function loadPreview(page: Page, options: Record<string, string>): Promise<void> {
   await emulateSafeArea(page);
   const query = new URLSearchParams({ now: DEFAULT_NOW, quote: 'skip', ...options });
   await page.goto(`/?${query.toString()}`);
+}
+
+/** Loads the preview and waits for its tabs. */
+export async function openApp(page: Page, options: Record<string, string> = {}): Promise<void> {
+  await loadPreview(page, options);
   await expect(page.getByRole('tablist', { includeHidden: true })).toBeAttached({
     timeout: 90_000,
   });
 }
 
-/** Saves `screenshots/<name>.png` after transitions have finished. */
-export async function captureScreenshot(page: Page, name: string): Promise<void> {
+/** Waits until no query is loading. */
+export async function waitForContent(page: Page): Promise<void> {
+  const name = new RegExp([en, es, ja, ko, zh].map(({ common }) => common.loading).join('|'));
+  await expect(page.getByRole('progressbar', { name })).toHaveCount(0);
+}
+
+/** Saves `screenshots/<name>.png` after loading and transitions have finished. */
+export async function captureScreenshot(page: Page, name: string): Promise<Buffer> {
+  await waitForContent(page);
   await page.waitForTimeout(700);
-  await page.screenshot({ path: `screenshots/${name}.png` });
+  return page.screenshot({ path: `screenshots/${name}.png` });
 }
