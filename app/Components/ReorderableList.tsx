@@ -47,6 +47,8 @@ interface ReorderableListProps<Item> extends Pick<
   renderItem: (row: ReorderableItem<Item>) => ReactNode;
   /** The lowest index that a row can take; 1 keeps a leading section header first. */
   minIndex?: number;
+  /** True for rows that move together. The move actions step over the rest of a row's group. */
+  isSameGroup?: (item: Item, other: Item) => boolean;
   /** Saves the move. Resolving to false restores the previous order. */
   onMove: (item: Item, reorderedItems: Item[]) => Promise<boolean>;
 }
@@ -92,7 +94,7 @@ function ReorderableRow<Item>(props: RowProps<Item>) {
 
 /** A list that reorders by long-press drag, or by the move-up and move-down actions. */
 export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
-  const { items, getKey, renderItem, minIndex = 0, onMove, ...listProps } = props;
+  const { items, getKey, renderItem, minIndex = 0, isSameGroup, onMove, ...listProps } = props;
   const { haptics } = useRuntime().services;
   const [isDragging, setIsDragging] = useState(false);
   const [droppedOrder, setDroppedOrder] = useState<DroppedOrder | null>(null);
@@ -125,7 +127,11 @@ export function ReorderableList<Item>(props: ReorderableListProps<Item>) {
   }
 
   function moveByOffset(index: number, offset: number) {
-    const toIndex = index + offset;
+    const item = visibleItems[index];
+    const isInGroup = (other: Item | undefined) =>
+      item !== undefined && other !== undefined && isSameGroup?.(item, other) === true;
+    let toIndex = index + offset;
+    while (isInGroup(visibleItems[toIndex])) toIndex += offset;
     if (toIndex >= minIndex && toIndex < items.length) void saveMove(index, toIndex);
   }
 

@@ -29,6 +29,12 @@ function getItemId({ id }: TodayItem): string {
   return id;
 }
 
+function isSameRoutine(item: TodayItem, other: TodayItem): boolean {
+  return (
+    item.type === 'routine' && other.type === 'routine' && item.routine.id === other.routine.id
+  );
+}
+
 function CategoryHeader({ item: { category, completion } }: { item: CategoryItem }) {
   const { t } = useTranslation();
   const total = completion.dueCount - completion.restedCount;
@@ -93,6 +99,7 @@ export function TodayList(props: TodayListProps) {
       getKey={getItemId}
       renderItem={renderItem}
       minIndex={1}
+      isSameGroup={isSameRoutine}
       onMove={saveMove}
       initialNumToRender={INITIAL_ITEM_COUNT}
       contentContainerStyle={contentStyle}
