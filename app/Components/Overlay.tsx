@@ -2,7 +2,7 @@ import { TopOverlayIdContext, useOverlayApi } from '@Contexts/OverlayContext';
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, use, useEffect, useId } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 interface OverlayProps {
@@ -20,6 +20,11 @@ export function Overlay({ label, onRequestClose, children }: PropsWithChildren<O
   const isFocused = useIsFocused();
 
   useEffect(() => overlayApi.register(overlayId), [overlayApi, overlayId]);
+
+  // An open keyboard would cover the overlay and keep typing into the field behind it.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   useEffect(() => {
     if (!isOnTop || !isFocused) return;

@@ -1,4 +1,4 @@
-import { RADIUS, SPACING } from '@Constants/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@Constants/theme';
 import { createStyleHook } from '@Contexts/ThemeProvider';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEditorRegistration } from '@Hooks/useOpenEditorCount';
@@ -79,10 +79,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.background,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  // The touch target extends over the top of the title.
   handle: {
+    zIndex: 1,
     alignSelf: 'center',
-    marginBottom: -SPACING.sm,
-    paddingVertical: 10,
+    height: MIN_TOUCH_SIZE,
+    marginBottom: SPACING.lg - MIN_TOUCH_SIZE,
+    paddingTop: 10,
     paddingHorizontal: SPACING.xl,
   },
   handleBar: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.tabInactive },

@@ -3,15 +3,14 @@ import { RADIUS, SPACING } from '@Constants/theme';
 import { useRuntime } from '@Contexts/RuntimeProvider';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
 import type { Toast } from '@Store/interfaceStore';
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Icon } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 
 const DURATION_MS: Record<Toast['kind'], number> = { success: 2500, info: 5000, error: 5000 };
@@ -22,17 +21,24 @@ const ICONS: Record<Toast['kind'], IconName> = {
   error: 'alert-circle',
 };
 
+/** Handles its own press: the library passes its touch handlers only as undeclared props. */
 function ToastCard({ message }: MessageComponentProps) {
+  const { interfaceStore } = useRuntime();
   const { colors } = useTheme();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <Row gap="sm" style={[styles.card, { marginTop: top + SPACING.sm }]}>
+    <Pressable
+      accessible={false}
+      focusable={false}
+      style={[styles.card, { marginTop: top + SPACING.sm }]}
+      onPress={() => interfaceStore.setState({ toast: null })}
+    >
       <Icon name={ICONS[message.type as Toast['kind']]} color={colors.background} />
       <Text role="alert" variant="label" color={colors.background}>
         {message.message}
       </Text>
-    </Row>
+    </Pressable>
   );
 }
 
@@ -43,19 +49,28 @@ export function ToastHost() {
   const flashMessageRef = useRef<FlashMessage>(null);
   const isMotionReduced = useReducedMotion();
 
+  const showCurrentToast = useCallback(() => {
+    const current = interfaceStore.getState().toast;
+    if (!current) return;
+    flashMessageRef.current?.showMessage({
+      message: current.message,
+      type: current.kind as 'info',
+    });
+  }, [interfaceStore]);
+
   useEffect(() => {
     if (!toast) {
       flashMessageRef.current?.hideMessage();
       return;
     }
-    flashMessageRef.current?.showMessage({ message: toast.message, type: toast.kind as 'info' });
+    showCurrentToast();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => interfaceStore.setState({ toast: null }),
       DURATION_MS[toast.kind],
     );
     return () => clearTimeout(timer);
-  }, [toast, interfaceStore]);
+  }, [toast, interfaceStore, showCurrentToast]);
 
   return (
     <FlashMessage
@@ -64,7 +79,8 @@ export function ToastHost() {
       animated={!isMotionReduced}
       autoHide={false}
       canRegisterAsDefault={false}
-      onPress={() => interfaceStore.setState({ toast: null })}
+      // The library clears its message when a hide animation ends, even one that a toast interrupts.
+      onHide={showCurrentToast}
       MessageComponent={ToastCard}
     />
   );
@@ -72,6 +88,9 @@ export function ToastHost() {
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
     marginHorizontal: SPACING.lg,
     padding: 14,
     borderRadius: RADIUS.card,
