@@ -9,7 +9,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 // The splash screen stays until the first frame has the stored theme.
 void SplashScreen.preventAutoHideAsync();
@@ -24,7 +24,8 @@ export function App({ services }: { services: Services }) {
 
   return (
     <GestureHandlerRootView onLayout={() => SplashScreen.hide()}>
-      <SafeAreaProvider>
+      {/* Without initial metrics the provider renders nothing in the first frame. */}
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           {startup.status === 'ready' ? (
             <RuntimeProvider runtime={startup.runtime}>
