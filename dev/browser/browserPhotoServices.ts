@@ -9,7 +9,10 @@ async function fetchBytes(uri: string): Promise<Uint8Array> {
 }
 
 export function createBrowserPhotoServices(): PhotoServices {
-  const picker = createNativePhotoPicker(fetchBytes);
+  const picker = createNativePhotoPicker({
+    read: fetchBytes,
+    remove: (uri) => URL.revokeObjectURL(uri),
+  });
   const isCameraDenied = getPreviewOption('camera') === 'denied';
   return {
     photoFiles: createBrowserPhotoFiles(`photos-${getPreviewOption('seed') ?? 'default'}`),

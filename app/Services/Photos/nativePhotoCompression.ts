@@ -3,7 +3,11 @@ import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipula
 
 import type { CapturedPhoto } from './photoServices';
 
-export type ReadBytes = (uri: string) => Promise<Uint8Array>;
+/** The cache files that the picker and the encoder create. Neither library deletes its own. */
+export interface TemporaryFiles {
+  read(uri: string): Promise<Uint8Array>;
+  remove(uri: string): void;
+}
 
 /** Tried in order. Only noise-like images need the smaller sizes to fit `MAX_PHOTO_BYTES`. */
 const ENCODINGS = [
@@ -28,7 +32,7 @@ async function renderImage(
 }
 
 /** Re-encodes the image as a JPEG, which drops its location data. It never upscales. */
-export async function compressPhoto(uri: string, readBytes: ReadBytes): Promise<CapturedPhoto> {
+export async function compressPhoto(uri: string, files: TemporaryFiles): Promise<CapturedPhoto> {
   // The picker's dimensions can be 0 or ignore the EXIF orientation; the decoded image's are exact.
   const original = await renderImage(uri);
   const { width, height } = original;
@@ -39,8 +43,9 @@ export async function compressPhoto(uri: string, readBytes: ReadBytes): Promise<
     const image = await renderImage(uri, Math.max(width, height) > maxEdge ? size : undefined);
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
     image.release();
-    const bytes = await readBytes(saved.uri);
+    const bytes = await files.read(saved.uri);
     if (bytes.length <= MAX_PHOTO_BYTES) return { uri: saved.uri, bytes };
+    files.remove(saved.uri);
   }
   throw new Error(
     `Image of ${width}x${height} pixels exceeds ${MAX_PHOTO_BYTES} bytes at every quality`,

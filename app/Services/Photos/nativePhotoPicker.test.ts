@@ -22,8 +22,9 @@ function createPicker(width: number, height: number, byteCounts = [1000]) {
   const context = { resize, renderAsync: () => Promise.resolve(image), release: jest.fn() };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(PICKED_RESULT);
-  const picker = createNativePhotoPicker(async () => new Uint8Array(byteCounts.shift() ?? 0));
-  return { picker, resize, saveAsync };
+  const remove = jest.fn();
+  const read = async () => new Uint8Array(byteCounts.shift() ?? 0);
+  return { picker: createNativePhotoPicker({ read, remove }), resize, saveAsync, remove };
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -49,6 +50,24 @@ it('lowers the quality until the photo fits 500 KB', async () => {
   const { picker } = createPicker(4000, 3000, [900_000, 500_001, 500_000, 100]);
 
   expect(await picker.pick('library')).toMatchObject({ photo: { bytes: { length: 500_000 } } });
+});
+
+it("deletes the oversized encodings and the picker's copy, and keeps the result", async () => {
+  const { picker, saveAsync, remove } = createPicker(4000, 3000, [900_000, 100]);
+  saveAsync.mockResolvedValueOnce({ uri: 'file:///oversized.jpg' });
+
+  await picker.pick('library');
+
+  expect(remove.mock.calls).toEqual([['file:///oversized.jpg'], ['file:///a.heic']]);
+});
+
+it("deletes the picker's copy when encoding fails", async () => {
+  const { picker, saveAsync, remove } = createPicker(800, 600);
+  saveAsync.mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await expect(picker.pick('library')).rejects.toThrow('ENOSPC');
+
+  expect(remove.mock.calls).toEqual([['file:///a.heic']]);
 });
 
 it('asks for no permission to open the library', async () => {

@@ -6,13 +6,19 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { compressPhoto, type ReadBytes } from './nativePhotoCompression';
+import { compressPhoto, type TemporaryFiles } from './nativePhotoCompression';
 import type { PhotoPicker } from './photoServices';
 
-export function createNativePhotoPicker(readBytes: ReadBytes): PhotoPicker {
+export function createNativePhotoPicker(files: TemporaryFiles): PhotoPicker {
   async function compressResult({ assets }: ImagePickerResult) {
     const asset = assets?.[0];
-    return asset ? compressPhoto(asset.uri, readBytes) : null;
+    if (!asset) return null;
+    try {
+      return await compressPhoto(asset.uri, files);
+    } finally {
+      // `asset.uri` is the picker's full-size copy, which still has its location data.
+      files.remove(asset.uri);
+    }
   }
 
   return {
