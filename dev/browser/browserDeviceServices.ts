@@ -22,7 +22,7 @@ export function createBrowserDeviceServices(): DeviceServices {
   const seedName = getPreviewOption('seed');
   return {
     // Each seed has its own database, so trying one does not touch the unseeded data.
-    openSqlite: () => openNativeSqlite(seedName ? `taproot-${seedName}.db` : undefined),
+    openSqlite: () => openNativeSqlite(seedName ? `taproot-${seedName}.db` : 'taproot.db'),
     appVersion: version,
     createUuid: () => crypto.randomUUID(),
     getLanguageCodes: () => navigator.languages.map((tag) => new Intl.Locale(tag).language),

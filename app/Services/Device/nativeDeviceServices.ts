@@ -11,9 +11,11 @@ import { nativeLifecycle } from './nativeLifecycle';
 import { openNativeSqlite } from './nativeSqlite';
 import { nativeSystemAppearance } from './nativeSystemAppearance';
 
+const DATABASE_FILE_NAME = 'taproot.db';
+
 export function createNativeDeviceServices(): DeviceServices {
   return {
-    openSqlite: openNativeSqlite,
+    openSqlite: () => openNativeSqlite(DATABASE_FILE_NAME),
     appVersion: Constants.expoConfig?.version ?? '',
     createUuid: randomUUID,
     getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),

@@ -1,7 +1,7 @@
 import type { SqliteConnection, SqlValue } from '@Database/connection';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-export async function openNativeSqlite(fileName = 'taproot.db'): Promise<SqliteConnection> {
+export async function openNativeSqlite(fileName: string): Promise<SqliteConnection> {
   const database = await openDatabaseAsync(fileName);
   return {
     execute: (sql) => database.execAsync(sql),
