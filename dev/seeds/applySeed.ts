@@ -1,14 +1,14 @@
 import type { Reader } from '@Database/database';
 import { enqueuePhotoUpload } from '@Database/photoUploadRepository';
-import { saveRows } from '@Database/saveRows';
 import { syncedTables } from '@Database/schema';
 import { getLocalDate } from '@Domain/dates';
 import type { ActionContext } from '@Services/services';
-import { COLLECTIONS, type DateString, type EntityCollections } from '@Types/entities';
+import type { DateString, EntityCollections } from '@Types/entities';
 
 import { generateDemoSeed } from './demoSeed';
 import { drawPhoto } from './drawPhoto';
 import { generateLargeSeed } from './largeSeed';
+import { saveCollections } from './saveCollections';
 
 const PAGE_SIZE_BYTES = 65_536;
 const CACHE_SIZE_KIB = 200_000;
@@ -49,9 +49,7 @@ export async function applySeed(
   if (seedName === 'large') await database.read(configureBulkInsert);
   await database.write(async (transaction) => {
     const rows = generateSeed(getLocalDate(transaction.now));
-    for (const collection of COLLECTIONS) {
-      await saveRows(transaction, collection, rows[collection]);
-    }
+    await saveCollections(transaction, rows);
     const photoKeys = rows.records.flatMap(({ photoRemoteKey }) => photoRemoteKey ?? []);
     for (const [variant, key] of photoKeys.entries()) {
       await services.photoFiles.write(key, await drawPhoto(variant));

@@ -6,13 +6,13 @@ export interface DemoRoutine {
   categoryName: string;
   weekdays: number[];
   reminderTime: TimeString | null;
-  usualTime: TimeString;
+  completionTime: TimeString;
   /** The share of older occurrences that are done. */
   completionRate: number;
   /** The recent occurrences that are missed; 0 is the latest due date before today. */
   missedIndexes: number[];
   /** A weekday that is done only one week in four. */
-  neglectedWeekday?: number;
+  lowRateWeekday?: number;
   /** One note for every `noteInterval` occurrences, newest first. */
   notes: string[];
   noteInterval: number;
@@ -33,7 +33,7 @@ export const DEMO_ROUTINES: DemoRoutine[] = [
     categoryName: 'Morning',
     weekdays: [],
     reminderTime: '07:00',
-    usualTime: '07:20',
+    completionTime: '07:20',
     completionRate: 0.8,
     missedIndexes: [11],
     noteInterval: 9,
@@ -56,7 +56,7 @@ export const DEMO_ROUTINES: DemoRoutine[] = [
     categoryName: 'Morning',
     weekdays: [],
     reminderTime: null,
-    usualTime: '07:12',
+    completionTime: '07:12',
     completionRate: 0.92,
     missedIndexes: [30],
     noteInterval: 34,
@@ -69,10 +69,10 @@ export const DEMO_ROUTINES: DemoRoutine[] = [
     categoryName: 'Fitness',
     weekdays: [1, 3, 5],
     reminderTime: '18:30',
-    usualTime: '19:10',
+    completionTime: '19:10',
     completionRate: 0.88,
     missedIndexes: [],
-    neglectedWeekday: 5,
+    lowRateWeekday: 5,
     noteInterval: 6,
     notes: [
       'Squats 3 × 8 at 50 kg. Last set was slow.',
@@ -89,7 +89,7 @@ export const DEMO_ROUTINES: DemoRoutine[] = [
     categoryName: 'Evening',
     weekdays: [],
     reminderTime: '21:00',
-    usualTime: '21:40',
+    completionTime: '21:40',
     completionRate: 0.7,
     missedIndexes: [1, 12, 18, 24],
     noteInterval: 11,
@@ -109,7 +109,7 @@ export const DEMO_ROUTINES: DemoRoutine[] = [
     categoryName: 'Evening',
     weekdays: [2, 4, 6],
     reminderTime: null,
-    usualTime: '19:05',
+    completionTime: '19:05',
     completionRate: 0.75,
     missedIndexes: [3, 7],
     noteInterval: 5,

@@ -9,7 +9,7 @@ import { SeedBuilder } from './SeedBuilder';
 const HISTORY_DAY_COUNT = 122;
 /** Statuses in these last days are scripted, since streaks, trends and the suggestion use them. */
 const SCRIPTED_DAY_COUNT = 35;
-const OTHER_STATUSES: OccurrenceStatus[] = ['missed', 'missed', 'unsettled', 'rested', 'moved'];
+const NOT_DONE_STATUSES: OccurrenceStatus[] = ['missed', 'missed', 'unsettled', 'rested', 'moved'];
 
 function addHistory(
   builder: SeedBuilder,
@@ -22,21 +22,21 @@ function addHistory(
   const dueDates = listDates({ start: routine.createdAt, end: addDays(today, -1) })
     .filter((date) => isScheduledOnDate(routine, date))
     .reverse();
-  const neglectedDates = dueDates.filter((date) => getWeekday(date) === demo.neglectedWeekday);
+  const lowRateDates = dueDates.filter((date) => getWeekday(date) === demo.lowRateWeekday);
 
   function selectStatus(date: DateString, index: number): OccurrenceStatus {
-    if (neglectedDates.includes(date)) {
-      return neglectedDates.indexOf(date) % 4 === 2 ? 'done' : 'missed';
+    if (lowRateDates.includes(date)) {
+      return lowRateDates.indexOf(date) % 4 === 2 ? 'done' : 'missed';
     }
     if (date >= scriptStart) return demo.missedIndexes.includes(index) ? 'missed' : 'done';
     if (random.sampleBoolean(demo.completionRate)) return 'done';
-    return getCyclicItem(OTHER_STATUSES, random.getInteger(OTHER_STATUSES.length));
+    return getCyclicItem(NOT_DONE_STATUSES, random.getInteger(NOT_DONE_STATUSES.length));
   }
 
   dueDates.forEach((date, index) => {
     const status = selectStatus(date, index);
-    const jitterMin = index === 0 ? 0 : random.getInteger(30) - 10;
-    const time = formatMinuteOfDay(parseMinuteOfDay(demo.usualTime) + jitterMin);
+    const jitterMinutes = index === 0 ? 0 : random.getInteger(30) - 10;
+    const time = formatMinuteOfDay(parseMinuteOfDay(demo.completionTime) + jitterMinutes);
     if (status === 'done') {
       // A routine with a note today starts its earlier notes one interval back.
       const noteIndex = index / demo.noteInterval - (demo.todayCompletion ? 1 : 0);
@@ -75,7 +75,7 @@ export function generateDemoSeed(today: DateString): EntityCollections {
     });
     if (todayCompletion) {
       const photoRemoteKey = demo.hasPhotos ? random.createUuid() : null;
-      const completion = { ...todayCompletion, time: demo.usualTime, photoRemoteKey };
+      const completion = { ...todayCompletion, time: demo.completionTime, photoRemoteKey };
       builder.addCompletion(routine, today, completion);
     }
     addHistory(builder, random, routine, demo, today);

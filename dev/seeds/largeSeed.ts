@@ -20,7 +20,7 @@ const NOTE_PROBABILITY = 0.1;
 const EVENT_INTERVAL_DAYS = 5;
 const FUTURE_EVENT_DAY_COUNT = 180;
 
-export interface LargeSeedOptions {
+interface LargeSeedOptions {
   routineCount?: number;
   /** Days of history before today. */
   dayCount?: number;

@@ -10,13 +10,13 @@ const MAX_BODY_BYTES = 2 * 1024 * 1024;
 const MAX_PUSH_ROW_COUNT = 500;
 const ACCESS_TOKEN_LIFETIME_SECONDS = 3600;
 
-type Reply = [status: number, body?: unknown, headers?: Record<string, string>];
+type ResponseParts = [status: number, body?: unknown, headers?: Record<string, string>];
 
-function createProblem(status: number, code: ApiSchemas['Problem']['code']): Reply {
+function createProblem(status: number, code: ApiSchemas['Problem']['code']): ResponseParts {
   return [status, JSON.stringify({ status, code })];
 }
 
-/** The API without HTTP or PostgreSQL. The contract tests keep it in step with the real server. */
+/** The API without HTTP or PostgreSQL. The contract tests check it against the real server. */
 export class InMemoryApiServer {
   pageSize = 2000;
   private readonly accountsByEmail = new Map<string, InMemoryAccount>();
@@ -25,7 +25,8 @@ export class InMemoryApiServer {
 
   constructor(private readonly getNow = () => new Date()) {}
 
-  adapter: AxiosAdapter = async (request) => createResponse(request, ...this.handle(request));
+  adapter: AxiosAdapter = async (request) =>
+    createResponse(request, ...this.handleRequest(request));
 
   /** Creates the account if it does not exist. */
   getAccount(email: string): InMemoryAccount {
@@ -56,7 +57,7 @@ export class InMemoryApiServer {
     return accessToken;
   }
 
-  private handle(request: InternalAxiosRequestConfig): Reply {
+  private handleRequest(request: InternalAxiosRequestConfig): ResponseParts {
     const route = getRoute(request);
     if (route.startsWith('POST /auth/')) return this.handleAuth(route, request.data as string);
 
@@ -72,7 +73,7 @@ export class InMemoryApiServer {
     return this.handlePhoto(account, request);
   }
 
-  private handleAuth(route: string, json: string): Reply {
+  private handleAuth(route: string, json: string): ResponseParts {
     const body = JSON.parse(json) as { idToken: string; refreshToken: string };
     if (route === 'POST /auth/google') {
       if (!body.idToken.startsWith('dev:')) return createProblem(401, 'invalid_id_token');
@@ -90,7 +91,7 @@ export class InMemoryApiServer {
     return [200, { accessToken: this.createAccessToken(account.user) }];
   }
 
-  private handleSync(account: InMemoryAccount, json: string): Reply {
+  private handleSync(account: InMemoryAccount, json: string): ResponseParts {
     if (Buffer.byteLength(json) > MAX_BODY_BYTES) return createProblem(413, 'payload_too_large');
     const body = JSON.parse(json) as ApiSchemas['SyncRequest'];
     const rowCount = Object.values(body.changes).flat().length;
@@ -98,7 +99,10 @@ export class InMemoryApiServer {
     return [200, JSON.stringify(account.sync(body, this.getNow(), this.pageSize))];
   }
 
-  private handlePhoto({ photos }: InMemoryAccount, request: InternalAxiosRequestConfig): Reply {
+  private handlePhoto(
+    { photos }: InMemoryAccount,
+    request: InternalAxiosRequestConfig,
+  ): ResponseParts {
     const key = request.url?.replace('/photos/', '') ?? '';
     if (request.method === 'get') {
       const photo = photos.get(key);

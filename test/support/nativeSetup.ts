@@ -26,7 +26,7 @@ configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setScheduler(queueMicrotask);
 
 // Database reads, timers and animations update the app between a test's steps. Flow tests wait for
-// results with `findBy` and `waitFor`, so React's warning about updates outside `act` is noise.
+// results with `findBy` and `waitFor`, so React's warning about updates outside `act` does not apply.
 const logError = console.error;
 console.error = (message: unknown, ...details: unknown[]) => {
   if (typeof message === 'string' && message.includes('not wrapped in act')) return;

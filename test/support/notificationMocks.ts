@@ -1,7 +1,11 @@
 import { PermissionStatus } from 'expo';
 import type * as Notifications from 'expo-notifications';
 
-/** The package root needs native modules that jest-expo lacks, so only its enums are loaded. */
+/**
+ * The package root needs native modules that jest-expo lacks, so only its enums are loaded.
+ *
+ * @public Tests load it with `jest.requireActual`, which knip does not follow.
+ */
 export function createNotificationsMock() {
   const mockResolved = (value?: unknown) => jest.fn(() => Promise.resolve(value));
   return {

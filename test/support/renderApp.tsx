@@ -25,7 +25,7 @@ export async function renderApp(options?: TestRuntimeOptions): Promise<TestRunti
   return mountApp(await createTestRuntime(options));
 }
 
-/** A cold start on the same device: the database and files remain, and memory does not. */
+/** A cold start on the same device: the database and the files persist, and the stores do not. */
 export async function relaunchApp(runtime: TestRuntime, now?: string): Promise<TestRuntime> {
   screen.unmount();
   await runtime.database.read(() => Promise.resolve());

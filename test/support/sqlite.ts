@@ -20,6 +20,7 @@ export class TestSqlite implements SqliteConnection {
 
   async query(sql: string, parameters: SqlValue[] = []): Promise<SqlValue[][]> {
     const [result] = (await this.databasePromise).exec(sql, parameters);
+    // sql.js also types BLOB values, which no column holds.
     const rows = (result?.values ?? []) as SqlValue[][];
     this.readRowCount += rows.length;
     return rows;

@@ -1,15 +1,10 @@
 import { entityColumns } from '@Database/columns';
-import { saveRows } from '@Database/saveRows';
 import { syncedTables } from '@Database/schema';
+import { saveCollections } from '@Dev/seeds/saveCollections';
 import type { ActionContext } from '@Services/services';
 import { getRuntime, type Runtime } from '@Store/runtime';
 import { updateSettings } from '@Store/settingsStore';
-import {
-  type Collection,
-  COLLECTIONS,
-  type EntityByCollection,
-  type EntityCollections,
-} from '@Types/entities';
+import type { Collection, EntityByCollection, EntityCollections } from '@Types/entities';
 import type { Settings } from '@Types/settings';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
@@ -29,11 +24,7 @@ export function insertRows(
   { database }: ActionContext,
   rows: Partial<EntityCollections>,
 ): Promise<void> {
-  return database.write(async (transaction) => {
-    for (const collection of COLLECTIONS) {
-      await saveRows(transaction, collection, rows[collection] ?? []);
-    }
-  });
+  return database.write((transaction) => saveCollections(transaction, rows));
 }
 
 /** Every stored row of a collection by ID, tombstones included. */
@@ -45,6 +36,7 @@ export async function readRows<C extends Collection>(
   const rows = await database.read(({ orm }) =>
     orm.select(entityColumns[collection]).from(table).orderBy(table.id),
   );
+  // Drizzle cannot narrow the row type from the generic `collection`.
   return rows as unknown as EntityCollections[C];
 }
 
