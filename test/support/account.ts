@@ -1,9 +1,17 @@
 import { DEFAULT_TEST_EMAIL } from '@Dev/testLogin';
+import type { Runtime } from '@Store/runtime';
 import type { AxiosResponse } from 'axios';
 
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { InMemoryApiServer } from '../fakes/InMemoryApiServer';
 import { createTestRuntime, type TestRuntime, type TestRuntimeOptions } from './testRuntime';
+
+/** Signs in, merges any local data into the account, and resolves after the first sync. */
+export async function signInAndSync({ account }: Runtime): Promise<void> {
+  const result = await account.signIn();
+  if (result.status === 'choiceRequired') await result.pending.merge();
+  await account.syncNow();
+}
 
 /** A server with the default test account, and any number of devices that share its clock. */
 export function createTestCloud(now = '2027-03-01T08:00') {
@@ -23,9 +31,7 @@ export function createTestCloud(now = '2027-03-01T08:00') {
   /** Signs in, merges the given rows and syncs. The triggers are not started. */
   async function createSignedInDevice(options?: TestRuntimeOptions): Promise<TestRuntime> {
     const device = await createDevice(options);
-    const result = await device.account.signIn();
-    if (result.status === 'choiceRequired') await result.pending.merge();
-    await device.account.syncNow();
+    await signInAndSync(device);
     return device;
   }
 

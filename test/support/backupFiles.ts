@@ -41,7 +41,7 @@ export function createLoopZip(habitLine: string, checkmarkLines: string[]): Uint
   });
 }
 
-export async function exportBytes(
+export async function exportToBytes(
   runtime: TestRuntime,
   format: 'zip' | 'csv' = 'zip',
 ): Promise<Uint8Array> {
@@ -50,12 +50,15 @@ export async function exportBytes(
   return runtime.services.backupFiles.sharedFiles.at(-1)?.bytes ?? new Uint8Array();
 }
 
-export function planBytes(runtime: TestRuntime, bytes: Uint8Array): Promise<RestorePlan> {
+export function planRestoreFromBytes(
+  runtime: TestRuntime,
+  bytes: Uint8Array,
+): Promise<RestorePlan> {
   return planRestore(runtime, createByteSource(bytes), createTask());
 }
 
-export async function restoreBytes(runtime: TestRuntime, bytes: Uint8Array) {
-  return applyRestore(runtime, await planBytes(runtime, bytes), createTask());
+export async function restoreFromBytes(runtime: TestRuntime, bytes: Uint8Array) {
+  return applyRestore(runtime, await planRestoreFromBytes(runtime, bytes), createTask());
 }
 
 export async function readAllRows(runtime: TestRuntime): Promise<EntityCollections> {

@@ -12,6 +12,9 @@ import type {
   Routine,
 } from '@Types/entities';
 
+/** The key of the photo in `test/fixtures/backup-v1.zip`, and of any test that needs one. */
+export const PHOTO_KEY = '11111111-1111-4111-8111-111111111111';
+
 function createSyncedFields() {
   return { id: randomUUID(), updatedAt: '2027-03-01T00:00:00.000Z', deleted: false };
 }

@@ -9,10 +9,8 @@ import {
   versionSchema,
 } from './backupFormat';
 import { assertWithinLimit, FileError } from './fileError';
-import { createSubtask, reportProgress, type Task } from './task';
+import { createSubtask, reportProgress, ROWS_PER_STEP, type Task } from './task';
 import { readEntry, readEntryChunks, type ZipArchive } from './zipReader';
-
-const ROWS_PER_STEP = 1000;
 
 interface Backup {
   exportedAt: Timestamp | null;

@@ -10,8 +10,8 @@ import { assertWithinLimit } from './fileError';
 import { createSubtask, reportProgress, type Task } from './task';
 
 const ROWS_PER_PAGE = 500;
-/** The share of the progress that the rows take; the photos take the rest. */
-const ROW_PROGRESS_SHARE = 0.4;
+/** The fraction of the progress for the rows; the remainder is for the photos. */
+const ROW_PROGRESS_FRACTION = 0.4;
 
 async function writeRows(reader: Reader, zip: Zip, exportedAt: Timestamp, task: Task) {
   const entry = new ZipDeflate(BACKUP_JSON_NAME, { level: 1 });
@@ -55,11 +55,11 @@ export async function writeBackup(
   // One read, so that a sync cannot change the rows between two pages.
   const photoKeys = await database.read(async (reader) => {
     const exportedAt = services.clock.getNow().toISOString();
-    await writeRows(reader, zip, exportedAt, createSubtask(task, 0, ROW_PROGRESS_SHARE));
+    await writeRows(reader, zip, exportedAt, createSubtask(task, 0, ROW_PROGRESS_FRACTION));
     return listExportPhotoKeys(reader);
   });
 
-  const photoTask = createSubtask(task, ROW_PROGRESS_SHARE, 1);
+  const photoTask = createSubtask(task, ROW_PROGRESS_FRACTION, 1);
   for (const [index, key] of photoKeys.entries()) {
     const bytes = await services.photoFiles.read(key);
     if (bytes) {

@@ -32,8 +32,8 @@ function parseDate(text: string, { year, month, day }: FieldOrder): DateString |
 
 /**
  * Returns a parser for a column of dates that a spreadsheet may have rewritten in its own locale.
- * The column settles the field order: 25/01/2027 makes every row day-first. The parser throws for
- * a date that the remaining orders read differently, such as a lone 01/02/2027.
+ * The column determines the field order: 25/01/2027 makes every row day-first. The parser throws for
+ * a date that the remaining orders read differently, such as 01/02/2027 by itself.
  */
 export function createDateParser(column: readonly Cell[]): (cell: Cell) => DateString {
   let orders = [YEAR_FIRST, DAY_FIRST, MONTH_FIRST];

@@ -35,7 +35,7 @@ function decodeText(bytes: Uint8Array, entryName: string): string {
 
 function parseLines(bytes: Uint8Array, entryName: string) {
   const text = decodeText(bytes, entryName).replace(/\r\n?/g, '\n');
-  // The first cell is a column name or a date. Papa's own guess is misled by commas in notes.
+  // The first cell is a column name or a date. Commas in notes break Papa's delimiter detection.
   const delimiter = /[,;\t]/.exec(text)?.[0] ?? ',';
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   if (errors[0]) {

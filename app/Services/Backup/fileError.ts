@@ -4,7 +4,7 @@ export interface CellLocation {
   rowNumber: number;
 }
 
-/** Why a file is refused. Each code has a message that shows the other fields. */
+/** Why a file is rejected. Each code has a message that shows the other fields. */
 export type FileProblem =
   | { code: 'unknownKind' | 'truncated' | 'unsupportedZip' | 'newerVersion' }
   | { code: 'damagedEntry' | 'duplicateEntry' | 'unlistedEntry' | 'notUtf8'; entryName: string }
@@ -32,7 +32,7 @@ export class FileError extends Error {
   readonly problem: FileProblem;
 
   constructor(problem: FileProblem, options?: ErrorOptions) {
-    super(`File refused: ${JSON.stringify(problem)}`, options);
+    super(`File rejected: ${JSON.stringify(problem)}`, options);
     this.problem = problem;
   }
 }

@@ -21,8 +21,8 @@ export interface LoopHabit {
 }
 
 /** A spreadsheet in Spanish translates `true` and `false`. */
-const TRUE_WORDS = ['TRUE', '1', 'VERDADERO'];
-const FALSE_WORDS = ['FALSE', '0', 'FALSO'];
+const TRUE_KEYWORDS = ['TRUE', '1', 'VERDADERO'];
+const FALSE_KEYWORDS = ['FALSE', '0', 'FALSO'];
 
 /** Null for an empty cell. */
 function parseKeyword<Keyword extends string>(cell: Cell, keywords: Keyword[]): Keyword | null {
@@ -45,7 +45,7 @@ function parseHabit(getCell: CsvRow): LoopHabit {
   if (nameCell.value === '') throw createCellError('invalidValue', nameCell);
   const type = parseKeyword(getCell('Type'), ['YES_NO', 'NUMERICAL']);
   const dayCount = parseInteger(getCell(...DENOMINATOR_COLUMNS), 1);
-  const archivedWord = parseKeyword(getCell('Archived?'), [...TRUE_WORDS, ...FALSE_WORDS]);
+  const archivedKeyword = parseKeyword(getCell('Archived?'), [...TRUE_KEYWORDS, ...FALSE_KEYWORDS]);
   return {
     position: parseInteger(getCell('Position'), 0),
     name: nameCell.value,
@@ -54,7 +54,7 @@ function parseHabit(getCell: CsvRow): LoopHabit {
     type,
     unit: getCell('Unit').value,
     dailyTarget: type === 'NUMERICAL' && dayCount === 1 ? parseDailyTarget(getCell) : null,
-    isArchived: archivedWord !== null && TRUE_WORDS.includes(archivedWord),
+    isArchived: archivedKeyword !== null && TRUE_KEYWORDS.includes(archivedKeyword),
   };
 }
 

@@ -14,7 +14,7 @@ import { parseLoopExport } from './loopImport';
 const TODAY = '2027-03-31';
 const DAILY_HABIT = 'Floss,YES_NO,,,1,1,#000000,,,,false,';
 
-function parseHabit(habitLine: string, checkmarkLines: string[]) {
+function importHabit(habitLine: string, checkmarkLines: string[]) {
   const rows = parseLoopExport(createLoopZip(habitLine, checkmarkLines), TODAY);
   const settled = rows.occurrences.filter(({ status }) => status !== 'unsettled');
   return {
@@ -37,7 +37,7 @@ describe('values', () => {
     [['2', '1', '3', '0', '-1']],
     [['2.0', '1.00', '3E+00', '0.0', '-1.0']],
   ])('maps %j to statuses', (values) => {
-    const { statuses } = parseHabit(DAILY_HABIT, createLines(values));
+    const { statuses } = importHabit(DAILY_HABIT, createLines(values));
     expect(statuses).toEqual(['done', 'rested', 'rested', 'missed']);
   });
 
@@ -55,7 +55,7 @@ describe('values', () => {
   });
 
   it('drops rows after today', () => {
-    const { settledDates } = parseHabit(DAILY_HABIT, ['2027-04-01,2,Later', '2027-03-31,2,']);
+    const { settledDates } = importHabit(DAILY_HABIT, ['2027-04-01,2,Later', '2027-03-31,2,']);
     expect(settledDates).toEqual([TODAY]);
   });
 
@@ -66,14 +66,15 @@ describe('values', () => {
     ['a weekly target', '1,7,#000,km,AT_LEAST,20.0', ['missed', 'done', 'done', 'done']],
   ])('settles a numerical habit with %s', (_, columns, expectedStatuses) => {
     const lines = createLines(['NO', '2499', '2500', '10000']);
-    const { statuses, notes } = parseHabit(`Run,NUMERICAL,,,${columns},false,`, lines);
+    const { statuses, notes } = importHabit(`Run,NUMERICAL,,,${columns},false,`, lines);
     expect(statuses).toEqual(expectedStatuses);
     expect(notes).toEqual(['0 km', '2.499 km', '2.5 km', '10 km']);
   });
 
-  it('puts the amount above the note, and rests on a skipped numerical day', () => {
+  it('puts the amount above the note, and marks a skipped numerical day as rested', () => {
     const lines = ['2027-03-01,5000,Windy', '2027-03-02,SKIP,'];
-    const { statuses, notes } = parseHabit('Run,NUMERICAL,,,1,1,#000,km,AT_LEAST,2,false,', lines);
+    const { statuses, notes } = importHabit('Run,NUMERICAL,,,1,1,#000,km,AT_LEAST,2,false,', lines);
+
     expect(statuses).toEqual(['done', 'rested']);
     expect(notes).toEqual(['5 km\nWindy']);
   });
@@ -81,7 +82,7 @@ describe('values', () => {
 
 describe('notes and names', () => {
   it('keeps a note on any status, including a day without a value', () => {
-    const { notes, records, occurrences } = parseHabit(DAILY_HABIT, [
+    const { notes, records, occurrences } = importHabit(DAILY_HABIT, [
       '2027-03-01,NO,Sick',
       '2027-03-02,UNKNOWN,Forgot',
     ]);
@@ -91,14 +92,14 @@ describe('notes and names', () => {
 
   it('continues a note above the length limit in further records', () => {
     const note = '👨‍👩‍👧'.repeat(1001);
-    const { notes } = parseHabit(DAILY_HABIT, [`2027-03-01,2,${note}`]);
+    const { notes } = importHabit(DAILY_HABIT, [`2027-03-01,2,${note}`]);
     expect(notes.map((part) => measureLength(part ?? ''))).toEqual([1000, 1]);
     expect(notes.join('')).toBe(note);
   });
 
   it('produces only rows that the editors accept', () => {
     const longName = `"${'가'.repeat(40)}\n${'나'.repeat(40)}"`;
-    const rows = parseHabit(`${longName},YES_NO,,,2,7,#000,,,,false,${longName}`, [
+    const rows = importHabit(`${longName},YES_NO,,,2,7,#000,,,,false,${longName}`, [
       '2027-03-01,2,a\0b',
     ]);
     expect(rows.routine?.name).toBe(`${'가'.repeat(40)} ${'나'.repeat(18)}…`);
@@ -123,7 +124,7 @@ describe('notes and names', () => {
 
 describe('schedules', () => {
   it('starts a habit without rows today', () => {
-    const { routine, occurrences } = parseHabit(DAILY_HABIT, []);
+    const { routine, occurrences } = importHabit(DAILY_HABIT, []);
     expect(routine).toMatchObject({ createdAt: TODAY, previousSchedules: [] });
     expect(occurrences).toEqual([]);
   });
@@ -131,7 +132,7 @@ describe('schedules', () => {
   it('continues 2 times in 7 days on the two most often completed weekdays', () => {
     const dates = ['03-02', '03-09', '03-07', '03-14', '03-01'];
     const lines = dates.map((date) => `2027-${date},YES_MANUAL,`);
-    expect(parseHabit('Swim,YES_NO,,,2,7,#000,,,,false,', lines).routine).toMatchObject({
+    expect(importHabit('Swim,YES_NO,,,2,7,#000,,,,false,', lines).routine).toMatchObject({
       createdAt: '2027-03-01',
       repeatType: 'weekdays',
       weekdays: [0, 2],
@@ -140,12 +141,12 @@ describe('schedules', () => {
   });
 
   it('gives a monthly habit one weekday', () => {
-    const { routine } = parseHabit('Budget,YES_NO,,,1,30,#000,,,,false,', ['2027-03-05,2,']);
+    const { routine } = importHabit('Budget,YES_NO,,,1,30,#000,,,,false,', ['2027-03-05,2,']);
     expect(routine?.weekdays).toEqual([5]);
   });
 
   it('ends an archived habit after its last row', () => {
-    const { routine, blanks } = parseHabit(
+    const { routine, blanks } = importHabit(
       'Floss,YES_NO,,,1,1,#000,,,,true,',
       createLines(['2', '2']),
     );
@@ -157,7 +158,7 @@ describe('schedules', () => {
   });
 
   it('marks the blanks of the last 7 days as prompted', () => {
-    const { blanks } = parseHabit(DAILY_HABIT, ['2027-03-01,2,', '2027-03-27,2,']);
+    const { blanks } = importHabit(DAILY_HABIT, ['2027-03-01,2,', '2027-03-27,2,']);
     expect(blanks.map(({ date }) => date.slice(-2))).toEqual(['24', '25', '26', '28', '29', '30']);
     expect(blanks.map(({ promptedAt }) => promptedAt)).not.toContain(null);
   });
@@ -172,12 +173,12 @@ describe('dates', () => {
     ['3/2/27', '3/25/27'],
     ['2027-03-02 00:00:00', '2027-03-25T00:00'],
   ])('reads %s beside %s', (first, second) => {
-    const { settledDates } = parseHabit(DAILY_HABIT, [`${first},2,`, `${second},2,`]);
+    const { settledDates } = importHabit(DAILY_HABIT, [`${first},2,`, `${second},2,`]);
     expect(settledDates).toEqual(['2027-03-02', '2027-03-25']);
   });
 });
 
-describe('refusals', () => {
+describe('invalid files', () => {
   const entryName = '001 Habit/Checkmarks.csv';
 
   it.each([
@@ -193,14 +194,14 @@ describe('refusals', () => {
     ['2027-03-02,2,"Unclosed', { code: 'malformedRow' }],
   ])('names the row of %s', async (line, expected) => {
     const problem = await captureProblem(() =>
-      parseHabit(DAILY_HABIT, ['2027-03-01,2,', '', line]),
+      importHabit(DAILY_HABIT, ['2027-03-01,2,', '', line]),
     );
     expect(problem).toEqual({ entryName, rowNumber: 4, ...expected });
   });
 
-  it('refuses a target whose separator could group thousands', async () => {
+  it('rejects a target whose separator could group thousands', async () => {
     const habitLine = 'Walk,NUMERICAL,,,1,1,#000,steps,AT_LEAST,"10,000",false,';
-    expect(await captureProblem(() => parseHabit(habitLine, []))).toMatchObject({
+    expect(await captureProblem(() => importHabit(habitLine, []))).toMatchObject({
       code: 'invalidValue',
       value: '10,000',
     });

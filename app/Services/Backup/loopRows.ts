@@ -1,6 +1,7 @@
 import { DEFAULT_ROUTINE_ICON_NAME } from '@Constants/icons';
 import { MAX_LENGTH, SORT_INDEX_GAP } from '@Constants/limits';
-import { addDays, listDates, toInstant } from '@Domain/dates';
+import { listDates, toInstant } from '@Domain/dates';
+import { getPromptRange } from '@Domain/missedDays';
 import { getOccurrenceId } from '@Domain/occurrenceId';
 import { isScheduledOnDate } from '@Domain/schedule';
 import {
@@ -22,11 +23,10 @@ import { createLoopSchedule } from './loopSchedule';
 const LOOP_NAMESPACE = 'c3a7e0d2-58b4-4f19-a6c1-92d7f04b6e35';
 /** Older than any edit in Taproot, so an import never overwrites one, on any device. */
 const IMPORTED_FIELDS = { updatedAt: '2000-01-01T00:00:00.000Z', deleted: false };
-/** Older still, so a later export that has a value for the day replaces the blank. */
+/** Older than `IMPORTED_FIELDS.updatedAt`, so a later export with a value replaces the blank row. */
 const BLANK_UPDATED_AT = new Date(0).toISOString();
 /** Loop records no time of day. */
 const NOTE_TIME = '12:00';
-const PROMPTED_DAY_COUNT = 7;
 
 export interface ImportedHabit {
   habit: LoopHabit;
@@ -82,7 +82,7 @@ function createRecords({ id, date }: Occurrence, note: string): CompletionRecord
 /** The blank days that Today would otherwise ask about. */
 function listRecentBlanks(routine: Routine, checkmarks: LoopCheckmark[], today: DateString) {
   const knownDates = new Set(checkmarks.map(({ date }) => date));
-  return listDates({ start: addDays(today, -PROMPTED_DAY_COUNT), end: addDays(today, -1) })
+  return listDates(getPromptRange(today))
     .filter((date) => !knownDates.has(date) && isScheduledOnDate(routine, date))
     .map((date): LoopCheckmark => ({ date, status: 'unsettled', note: '' }));
 }

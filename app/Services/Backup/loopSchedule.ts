@@ -1,11 +1,11 @@
+import { DAYS_PER_WEEK } from '@Constants/time';
 import { addDays, getEarlierDate, getWeekday, WEEKDAYS_FROM_MONDAY } from '@Domain/dates';
 import type { DateString, Routine, Schedule } from '@Types/entities';
 
 import type { LoopCheckmark } from './loopCheckmarks';
 import type { LoopHabit } from './loopHabits';
 
-const DAYS_PER_WEEK = 7;
-const DAILY: Schedule = { repeatType: 'daily', weekdays: [], active: true };
+const DAILY_SCHEDULE: Schedule = { repeatType: 'daily', weekdays: [], active: true };
 
 /** Ties go to the earlier weekday, from Monday. */
 function selectWeekdays(checkmarks: LoopCheckmark[], weekdayCount: number): number[] {
@@ -28,7 +28,7 @@ function getCurrentSchedule(habit: LoopHabit, checkmarks: LoopCheckmark[]): Sche
   const weekdayCount = Math.max(1, Math.round((DAYS_PER_WEEK * repetitionCount) / dayCount));
   const active = !habit.isArchived;
   return weekdayCount >= DAYS_PER_WEEK
-    ? { ...DAILY, active }
+    ? { ...DAILY_SCHEDULE, active }
     : { repeatType: 'weekdays', weekdays: selectWeekdays(checkmarks, weekdayCount), active };
 }
 
@@ -43,6 +43,7 @@ export function createLoopSchedule(
   const lastDate = habit.isArchived ? (checkmarks.at(-1)?.date ?? today) : today;
   const endDate = getEarlierDate(lastDate, addDays(today, -1));
   const staysDaily = schedule.active && schedule.repeatType === 'daily';
-  const previousSchedules = staysDaily || endDate < createdAt ? [] : [{ ...DAILY, endDate }];
+  const previousSchedules =
+    staysDaily || endDate < createdAt ? [] : [{ ...DAILY_SCHEDULE, endDate }];
   return { ...schedule, createdAt, previousSchedules };
 }

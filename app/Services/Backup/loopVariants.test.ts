@@ -36,22 +36,24 @@ function mapCells(mapRow: (cells: string[]) => string[], delimiter = ','): Files
   );
 }
 
-const original = parseLoopExport(createZip(FILES), TODAY);
+const expectedRows = parseLoopExport(createZip(FILES), TODAY);
 
 it('reads names with commas, and matches a directory without a name by its number', () => {
-  const walk = original.routines[2];
-  expect(original.routines.map(({ name }) => name)).toEqual([
+  const walk = expectedRows.routines[2];
+  expect(expectedRows.routines.map(({ name }) => name)).toEqual([
     'Stretch, then breathe',
     'Run',
     '아침 산책',
   ]);
-  expect(original.occurrences.filter(({ routineId }) => routineId === walk?.id)).toMatchObject([
+  expect(expectedRows.occurrences.filter(({ routineId }) => routineId === walk?.id)).toMatchObject([
     { date: '2027-03-05', status: 'done' },
   ]);
 });
 
 it('keeps the line breaks and quotes of a note', () => {
-  expect(original.records[0]?.note).toBe('Slow, steady, "calm"\nsecond line; with, many, commas');
+  expect(expectedRows.records[0]?.note).toBe(
+    'Slow, steady, "calm"\nsecond line; with, many, commas',
+  );
 });
 
 it.each<[string, Files]>([
@@ -76,5 +78,5 @@ it.each<[string, Files]>([
   ['reordered columns', mapCells((cells) => cells.reverse())],
   ['an empty last column', mapCells((cells) => [...cells, ''])],
 ])('gives the same rows for an export with %s', (_, files) => {
-  expect(parseLoopExport(createZip(files), TODAY)).toEqual(original);
+  expect(parseLoopExport(createZip(files), TODAY)).toEqual(expectedRows);
 });

@@ -3,6 +3,7 @@ import { deleteObsoleteMakeups } from '@Database/makeupRepository';
 import { getStoredRowsById, type StoredRow, upsertStoredRows } from '@Database/storedRows';
 import { splitIntoChunks } from '@Domain/arrays';
 import { getOccurrenceId } from '@Domain/occurrenceId';
+import { hasContent } from '@Domain/records';
 import {
   type Collection,
   COLLECTIONS,
@@ -12,9 +13,7 @@ import {
   type SyncedEntity,
 } from '@Types/entities';
 
-import { reportProgress, type Task } from './task';
-
-const ROWS_PER_STEP = 1000;
+import { reportProgress, ROWS_PER_STEP, type Task } from './task';
 
 export const MERGE_OUTCOMES = ['added', 'undeleted', 'updated', 'kept'] as const;
 
@@ -66,10 +65,10 @@ function resolveRow<Row extends SyncedEntity>(
   return { outcome: merged === row ? 'updated' : 'kept', merged };
 }
 
-/** False for bookkeeping that a user would not count: an unanswered day, an empty record. */
-function isCounted(row: Entity, outcome: MergeOutcome): boolean {
+/** False for rows that the preview does not count: an unsettled occurrence, an empty record. */
+function isRowCounted(row: Entity, outcome: MergeOutcome): boolean {
   if ('status' in row) return row.status !== 'unsettled' || row.isMakeup || outcome === 'updated';
-  if ('occurrenceId' in row) return row.note !== null || row.photoRemoteKey !== null;
+  if ('occurrenceId' in row) return hasContent(row);
   return true;
 }
 
@@ -94,8 +93,13 @@ async function mergeRows(
 ): Promise<MergeResult> {
   const occurrences = await omitObsoleteMakeups(reader, fileRows.occurrences);
   const rows = { ...fileRows, occurrences };
-  const countEntries = COLLECTIONS.map((collection) => [collection, createOutcomeCounts()]);
-  const counts = Object.fromEntries(countEntries) as MergeResult['counts'];
+  const counts: MergeResult['counts'] = {
+    categories: createOutcomeCounts(),
+    routines: createOutcomeCounts(),
+    occurrences: createOutcomeCounts(),
+    records: createOutcomeCounts(),
+    events: createOutcomeCounts(),
+  };
   const outcomeByPhotoKey = new Map<string, MergeOutcome>();
   const replacedMoves: Occurrence[] = [];
   const restoredIds = new Set<string | null>();
@@ -110,7 +114,7 @@ async function mergeRows(
       for (const row of chunk) {
         const stored = storedRows.get(row.id);
         const { outcome, merged } = resolveRow(row, stored, restoredIds.has(getParentId(row)));
-        if (isCounted(row, outcome)) counts[collection][outcome] += 1;
+        if (isRowCounted(row, outcome)) counts[collection][outcome] += 1;
         if ('photoRemoteKey' in merged && merged.photoRemoteKey !== null) {
           outcomeByPhotoKey.set(merged.photoRemoteKey, outcome);
         }
@@ -128,7 +132,7 @@ async function mergeRows(
   return { counts, outcomeByPhotoKey, replacedMoves };
 }
 
-/** What `applyMerge` would do. */
+/** The result of `applyMerge`, without writing a row. */
 export function previewMerge(reader: Reader, rows: EntityCollections, task: Task) {
   return mergeRows(reader, rows, task);
 }

@@ -1,4 +1,7 @@
-/** The caller's handle on a long operation. */
+/** The number of rows to process between two calls of `reportProgress`. */
+export const ROWS_PER_STEP = 1000;
+
+/** The cancellation signal and the progress callback of a long operation. */
 export interface Task {
   signal: AbortSignal;
   /** `fraction` is 0 to 1. */

@@ -39,7 +39,7 @@ function readUint64(view: DataView, offset: number): number {
   return Number(view.getBigUint64(offset, true));
 }
 
-/** Empty for an offset outside the file, which a native file handle could refuse to seek to. */
+/** Empty for an offset outside the file, which a native file handle can fail to seek to. */
 function readRecord(source: ByteSource, offset: number, length: number): DataView {
   return createView(offset < source.size ? source.read(offset, length) : new Uint8Array());
 }

@@ -42,11 +42,11 @@ it.each([
   ['a wrong checksum', patchDirectory(16, 0), 'damagedEntry'],
   ['an entry that expands past its declared size', patchDirectory(24, 10), 'damagedEntry'],
   ['two root files', createZip({ 'a/root': '', 'b/root': '' }), 'duplicateEntry'],
-])('refuses %s', async (_, bytes, code) => {
+])('rejects %s', async (_, bytes, code) => {
   expect(await captureProblem(() => readRoot(bytes))).toMatchObject({ code });
 });
 
-it('refuses an archive above the limit without reading it', async () => {
+it('rejects an archive above the limit without reading it', async () => {
   const source = { size: MAX_BYTES.archive + 1, read: jest.fn() };
   const problem = await captureProblem(() => openZipArchive(source, ['root']));
   expect(problem).toEqual({ code: 'tooLarge', subject: 'archive' });

@@ -1,10 +1,11 @@
-import { createTask, exportBytes } from '@Test/support/backupFiles';
+import { createTask, exportToBytes } from '@Test/support/backupFiles';
 import {
   createCategory,
   createDailyOccurrences,
   createOccurrence,
   createRecord,
   createRoutine,
+  PHOTO_KEY,
 } from '@Test/support/factories';
 import { createTestRuntime } from '@Test/support/testRuntime';
 import { setTimeZone } from '@Test/support/timeZone';
@@ -13,12 +14,11 @@ import Papa from 'papaparse';
 
 import { exportData } from './exportActions';
 
-const PHOTO_KEY = '11111111-1111-4111-8111-111111111111';
 const routine = createRoutine();
 const occurrence = createOccurrence(routine, '2027-03-01');
 
 async function exportCsvLines(options: Parameters<typeof createTestRuntime>[0]) {
-  const bytes = await exportBytes(await createTestRuntime(options), 'csv');
+  const bytes = await exportToBytes(await createTestRuntime(options), 'csv');
   return Papa.parse<string[]>(strFromU8(bytes), { skipEmptyLines: true }).data.slice(1);
 }
 
@@ -41,7 +41,7 @@ describe('backup', () => {
   it('leaves out tombstones, and the children and photos of deleted routines', async () => {
     const runtime = await createTestRuntime(createRowsWithDeletions());
     await runtime.services.photoFiles.write(PHOTO_KEY, Uint8Array.of(1));
-    const files = unzipSync(await exportBytes(runtime));
+    const files = unzipSync(await exportToBytes(runtime));
     expect(Object.keys(files)).toEqual(['backup.json']);
     expect(JSON.parse(strFromU8(files['backup.json'] ?? new Uint8Array()))).toMatchObject({
       formatVersion: 1,
@@ -67,7 +67,7 @@ describe('backup', () => {
 
 describe('CSV', () => {
   it('starts with a BOM and the header', async () => {
-    const bytes = await exportBytes(await createTestRuntime(), 'csv');
+    const bytes = await exportToBytes(await createTestRuntime(), 'csv');
     expect(Buffer.from(bytes).toString()).toBe(
       '\uFEFFDate,Routine,Category,Status,Makeup,Completed at,Notes\r\n',
     );

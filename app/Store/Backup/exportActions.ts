@@ -10,8 +10,8 @@ import type { Runtime } from '../runtime';
 import { writeCsv } from './csvExport';
 
 const EXPORTERS = {
-  zip: { baseName: 'taproot-backup', write: writeBackup },
-  csv: { baseName: 'taproot-history', write: writeCsv },
+  zip: { baseName: 'taproot-backup', writeFile: writeBackup },
+  csv: { baseName: 'taproot-history', writeFile: writeCsv },
 };
 
 export interface FinishedExport {
@@ -53,19 +53,19 @@ export async function exportData(
   task: Task,
 ): Promise<FinishedExport> {
   const { backupFiles, clock } = context.services;
-  const { baseName, write } = EXPORTERS[format];
+  const { baseName, writeFile } = EXPORTERS[format];
   const fileName = `${baseName}-${getLocalDate(clock.getNow())}.${format}`;
   backupFiles.removeExports();
   const file = backupFiles.createExport(fileName, format);
   let byteCount = 0;
 
-  function append(bytes: Uint8Array) {
+  function appendBytes(bytes: Uint8Array) {
     byteCount += bytes.length;
     file.append(bytes);
   }
 
   try {
-    await write(context, { append }, task).finally(() => file.close());
+    await writeFile(context, { append: appendBytes }, task).finally(() => file.close());
   } catch (error) {
     backupFiles.removeExports();
     throw error;

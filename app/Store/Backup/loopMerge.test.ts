@@ -1,4 +1,9 @@
-import { createLoopZip, planBytes, readAllRows, restoreBytes } from '@Test/support/backupFiles';
+import {
+  createLoopZip,
+  planRestoreFromBytes,
+  readAllRows,
+  restoreFromBytes,
+} from '@Test/support/backupFiles';
 import { createCategory, createRoutine } from '@Test/support/factories';
 import { createTestRuntime, insertRows, readRows } from '@Test/support/testRuntime';
 
@@ -10,26 +15,26 @@ const zip = createLoopZip(HABIT, ['2027-03-01,YES_MANUAL,First']);
 
 async function createImportedDevice() {
   const runtime = await createTestRuntime({ now: NOW });
-  await restoreBytes(runtime, zip);
+  await restoreFromBytes(runtime, zip);
   return runtime;
 }
 
 it('adds nothing the second time', async () => {
   const runtime = await createImportedDevice();
   const expectedRows = await readAllRows(runtime);
-  await restoreBytes(runtime, zip);
+  await restoreFromBytes(runtime, zip);
   expect(await readAllRows(runtime)).toEqual(expectedRows);
 });
 
 it('offers nothing to import from the same file on a later day', async () => {
   const runtime = await createImportedDevice();
   runtime.services.clock.setNow('2027-03-20T08:00');
-  expect((await planBytes(runtime, zip)).hasChanges).toBe(false);
+  expect((await planRestoreFromBytes(runtime, zip)).hasChanges).toBe(false);
 });
 
 it('fills a blank day from a later export', async () => {
   const runtime = await createImportedDevice();
-  await restoreBytes(runtime, createLoopZip(HABIT, ['2027-03-02,2,', '2027-03-01,2,First']));
+  await restoreFromBytes(runtime, createLoopZip(HABIT, ['2027-03-02,2,', '2027-03-01,2,First']));
   expect(await readRows(runtime, 'occurrences')).toMatchObject([
     { status: 'done' },
     { status: 'done' },
@@ -43,7 +48,7 @@ it.each([
   const runtime = await createImportedDevice();
   const routines = await readRows(runtime, 'routines');
   await insertRows(runtime, { routines: routines.map((routine) => ({ ...routine, ...patch })) });
-  await restoreBytes(runtime, zip);
+  await restoreFromBytes(runtime, zip);
   expect(await readRows(runtime, 'routines')).toMatchObject([
     { name: expectedName, deleted: false },
   ]);
@@ -57,7 +62,7 @@ it("joins the category that has the same name, after the user's routines", async
     categories: [category],
     routines: [routine],
   });
-  await restoreBytes(runtime, zip);
+  await restoreFromBytes(runtime, zip);
   expect(await runtime.database.read(loadRoutineCatalog)).toMatchObject({
     categories: [{ id: category.id }],
     routines: [{ name: 'Stretch' }, { name: 'Floss', categoryId: category.id }],

@@ -17,7 +17,7 @@ import { openZipArchive, type ZipArchive } from '@Services/Backup/zipReader';
 import type { ActionContext } from '@Services/services';
 import type { Collection, EntityCollections, Timestamp } from '@Types/entities';
 
-import { fitLoopRows } from './fitLoopRows';
+import { reconcileLoopRows } from './reconcileLoopRows';
 
 export type RestoreCounts = Record<Collection | 'photos', OutcomeCounts>;
 
@@ -48,7 +48,7 @@ async function readContent(
     return { source: { kind: 'backup', ...details }, rows, photoKeys };
   }
   const habits = await readLoopExport(archive, getLocalDate(services.clock.getNow()), task);
-  const rows = await database.read((reader) => fitLoopRows(reader, collectLoopRows(habits)));
+  const rows = await database.read((reader) => reconcileLoopRows(reader, collectLoopRows(habits)));
   return { source: { kind: 'loop', habits }, rows: { ...rows, events: [] }, photoKeys: new Set() };
 }
 
@@ -87,16 +87,16 @@ export async function applyRestore(
 ): Promise<RestoreCounts> {
   const deviceKeys = new Set(await photoFiles.listKeys());
   const newKeys = new Set([...plan.photoKeys].filter((key) => !deviceKeys.has(key)));
-  const photoShare = newKeys.size > 0 ? 0.5 : 0;
+  const photoProgressFraction = newKeys.size > 0 ? 0.5 : 0;
   try {
     // The files come first, so that no committed record references a photo that is not there yet.
     for (const [index, key] of [...newKeys].entries()) {
       const bytes = readBackupPhoto(plan.archive, key);
       if (bytes) await photoFiles.write(key, bytes);
-      await reportProgress(task, (photoShare * (index + 1)) / newKeys.size);
+      await reportProgress(task, (photoProgressFraction * (index + 1)) / newKeys.size);
     }
     return await database.write(async (transaction) => {
-      const mergeTask = createSubtask(task, photoShare, 1);
+      const mergeTask = createSubtask(task, photoProgressFraction, 1);
       const { counts, outcomeByPhotoKey } = await applyMerge(transaction, plan.rows, mergeTask);
       // The server purges a photo with its record, so a file that was already here uploads too.
       for (const [key, outcome] of outcomeByPhotoKey) {

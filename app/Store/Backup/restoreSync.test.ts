@@ -1,17 +1,19 @@
 import { DEFAULT_TEST_EMAIL } from '@Dev/testLogin';
 import { InMemoryApiServer } from '@Test/fakes/InMemoryApiServer';
+import { signInAndSync } from '@Test/support/account';
 import {
   createLoopZip,
   createTask,
-  exportBytes,
+  exportToBytes,
   readAllRows,
-  restoreBytes,
+  restoreFromBytes,
 } from '@Test/support/backupFiles';
 import {
   createDailyOccurrences,
   createOccurrence,
   createRecord,
   createRoutine,
+  PHOTO_KEY,
 } from '@Test/support/factories';
 import {
   createTestRuntime,
@@ -22,19 +24,12 @@ import {
 
 import { fetchMissingPhotos } from './exportActions';
 
-const PHOTO_KEY = '11111111-1111-4111-8111-111111111111';
 const PHOTO = Uint8Array.of(0xff, 0xd8, 0xff, 1);
 const routine = createRoutine({ createdAt: '2025-01-01' });
 const occurrence = createOccurrence(routine, '2027-03-01');
 /** More than one push holds, so that rows are still queued when the first response arrives. */
 const occurrences = [...createDailyOccurrences(routine, '2025-01-01', '2026-12-31'), occurrence];
 const record = createRecord(occurrence, { note: 'Kept', photoRemoteKey: PHOTO_KEY });
-
-async function signIn(device: TestRuntime): Promise<void> {
-  const result = await device.account.signIn();
-  if (result.status === 'choiceRequired') await result.pending.merge();
-  await device.account.syncNow();
-}
 
 /** A signed-in device whose rows are on the server and in `backup`. */
 async function createScenario() {
@@ -48,8 +43,8 @@ async function createScenario() {
   device.services.clock.setNow('2027-03-01T08:00');
   await insertRows(device, { routines: [routine], occurrences, records: [record] });
   await device.services.photoFiles.write(PHOTO_KEY, PHOTO);
-  const backup = await exportBytes(device);
-  await signIn(device);
+  const backup = await exportToBytes(device);
+  await signInAndSync(device);
   return { account: server.getAccount(DEFAULT_TEST_EMAIL), device, backup, createDevice };
 }
 
@@ -61,9 +56,9 @@ async function deleteRoutines(device: TestRuntime): Promise<void> {
   await device.account.syncNow();
 }
 
-async function expectRestoredEverywhere({ createDevice }: Scenario, device: TestRuntime) {
+async function expectRestoredOnAllDevices({ createDevice }: Scenario, device: TestRuntime) {
   const otherDevice = await createDevice();
-  await signIn(otherDevice);
+  await signInAndSync(otherDevice);
   const rows = await readAllRows(otherDevice);
   expect(rows).toMatchObject({ routines: [{ deleted: false }], records: [{ note: 'Kept' }] });
   expect(rows.occurrences).toHaveLength(occurrences.length);
@@ -89,17 +84,17 @@ describe.each([
     const scenario = await createDeletedScenario();
     const { device, backup } = scenario;
     if (syncsFirst) await device.account.syncNow();
-    await restoreBytes(device, backup);
+    await restoreFromBytes(device, backup);
     await device.account.syncNow();
-    await expectRestoredEverywhere(scenario, device);
+    await expectRestoredOnAllDevices(scenario, device);
   });
 
   it('survives the first sign-in of a new device', async () => {
     const scenario = await createDeletedScenario();
     const newDevice = await scenario.createDevice();
-    await restoreBytes(newDevice, scenario.backup);
-    await signIn(newDevice);
-    await expectRestoredEverywhere(scenario, newDevice);
+    await restoreFromBytes(newDevice, scenario.backup);
+    await signInAndSync(newDevice);
+    await expectRestoredOnAllDevices(scenario, newDevice);
   });
 });
 
@@ -108,8 +103,8 @@ it("never overwrites another device's newer edit", async () => {
   await insertRows(device, { records: [{ ...record, note: 'Newer' }] });
   await device.account.syncNow();
   const newDevice = await createDevice();
-  await restoreBytes(newDevice, backup);
-  await signIn(newDevice);
+  await restoreFromBytes(newDevice, backup);
+  await signInAndSync(newDevice);
   expect(account.listRows('records')).toMatchObject([{ note: 'Newer' }]);
   expect(await readRows(newDevice, 'records')).toMatchObject([{ note: 'Newer' }]);
 });
@@ -117,10 +112,10 @@ it("never overwrites another device's newer edit", async () => {
 it('syncs a Loop habit that is imported again after its purge', async () => {
   const { device, account } = await createScenario();
   const zip = createLoopZip('Floss,YES_NO,,,1,1,#000,,,,false,', ['2027-03-01,2,From Loop']);
-  await restoreBytes(device, zip);
+  await restoreFromBytes(device, zip);
   await deleteRoutines(device);
   account.purge();
-  await restoreBytes(device, zip);
+  await restoreFromBytes(device, zip);
   await device.account.syncNow();
   expect(account.listRows('routines')).toMatchObject([{ name: 'Floss', deleted: false }]);
   expect(account.listRows('records')).toMatchObject([{ note: 'From Loop' }]);
@@ -131,7 +126,7 @@ it.each([
   ['counts the photos that an offline device cannot download', false, 1],
 ])('%s', async (_, isOnline, expectedMissingCount) => {
   const device = await (await createScenario()).createDevice();
-  await signIn(device);
+  await signInAndSync(device);
   device.services.network.setOnline(isOnline);
   expect(await fetchMissingPhotos(device, createTask())).toBe(expectedMissingCount);
 });
