@@ -1,4 +1,5 @@
 import { useRuntime } from '@Contexts/RuntimeProvider';
+import { DeletedRowError } from '@Store/deletedRowError';
 import type { Runtime } from '@Store/runtime';
 import { useCallback, useRef, useState } from 'react';
 
@@ -26,8 +27,9 @@ export function useActionRunner(): ActionRunner {
         await action(runtime);
         return true;
       } catch (error) {
-        runtime.services.reportError(error);
-        const message = runtime.i18n.t('common.saveFailed');
+        const isDeleted = error instanceof DeletedRowError;
+        if (!isDeleted) runtime.services.reportError(error);
+        const message = runtime.i18n.t(isDeleted ? 'editor.deletedElsewhere' : 'common.saveFailed');
         runtime.interfaceStore.setState({ toast: { kind: 'error', message } });
         return false;
       } finally {

@@ -8,11 +8,12 @@ import { getNextSortIndex, planMove } from '@Domain/ordering';
 import type { ActionContext } from '@Services/services';
 import type { Category } from '@Types/entities';
 
+import { DeletedRowError } from './deletedRowError';
 import { saveReorderedRows } from './saveReorderedRows';
 
 function getCategory(categories: readonly Category[], categoryId: string): Category {
   const category = categories.find(({ id }) => id === categoryId);
-  if (!category) throw new Error(`categoryId ${categoryId} names no live category`);
+  if (!category) throw new DeletedRowError(`categoryId ${categoryId} names no live category`);
   return category;
 }
 

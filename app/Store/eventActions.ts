@@ -3,6 +3,8 @@ import { saveRows } from '@Database/saveRows';
 import { type EventInput, eventInputSchema } from '@Domain/inputSchemas';
 import type { ActionContext } from '@Services/services';
 
+import { DeletedRowError } from './deletedRowError';
+
 function parseEventFields(input: EventInput) {
   const fields = eventInputSchema.parse(input);
   return { ...fields, note: fields.note === '' ? null : fields.note };
@@ -28,7 +30,7 @@ export function updateEvent(
 ): Promise<void> {
   return database.write(async (transaction) => {
     const stored = await findEvent(transaction, eventId);
-    if (!stored) throw new Error(`eventId ${eventId} names no live event`);
+    if (!stored) throw new DeletedRowError(`eventId ${eventId} names no live event`);
     const fields = parseEventFields({ ...stored, note: stored.note ?? '', ...patch });
     await saveRows(transaction, 'events', [{ ...stored, ...fields }]);
   });

@@ -15,6 +15,8 @@ import type {
   OccurrenceStatus,
 } from '@Types/entities';
 
+import { DeletedRowError } from './deletedRowError';
+
 /** `moved` is set only by `moveOccurrence`, which also creates the makeup. */
 export type SelectableStatus = Exclude<OccurrenceStatus, 'moved'>;
 
@@ -51,7 +53,7 @@ export async function getEditableOccurrence(
 ): Promise<Draft<Occurrence>> {
   const occurrence = await findOccurrenceDraft(transaction, key);
   if (!occurrence) {
-    throw new Error(`routineId ${key.routineId} has no occurrence on date ${key.date}`);
+    throw new DeletedRowError(`routineId ${key.routineId} has no occurrence on date ${key.date}`);
   }
   const today = getLocalDate(transaction.now);
   if (occurrence.date > today) {

@@ -11,6 +11,7 @@ import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
 import type { RecordTarget } from '@Types/photos';
 
 import { createUnsettledDraft } from './occurrenceActions';
+import { getRoutine } from './routineActions';
 
 /** An omitted field keeps its stored value, and null removes it. */
 export interface RecordChanges {
@@ -62,6 +63,8 @@ async function writeRecord(
   };
   if (!stored && !hasContent(record)) return;
 
+  // No screen shows the records of a deleted routine, so the save must not appear to succeed.
+  await getRoutine(transaction, occurrence.routineId);
   await createOccurrenceIfMissing(transaction, occurrence);
   const tombstones = replacedRecords.map((replaced) => ({ ...replaced, deleted: true }));
   await saveRows(transaction, 'records', [record, ...tombstones]);

@@ -15,6 +15,7 @@ import { changeSchedule, normalizeSchedule } from '@Domain/schedule';
 import type { ActionContext } from '@Services/services';
 import type { DateString, Routine } from '@Types/entities';
 
+import { DeletedRowError } from './deletedRowError';
 import { loadRoutineCatalog } from './routineQueries';
 import { saveReorderedRows } from './saveReorderedRows';
 
@@ -27,9 +28,9 @@ interface RoutineMove {
   afterRoutineId: string | null;
 }
 
-async function getRoutine(transaction: Transaction, routineId: string): Promise<Routine> {
+export async function getRoutine(transaction: Transaction, routineId: string): Promise<Routine> {
   const routine = await findRoutine(transaction, routineId);
-  if (!routine) throw new Error(`routineId ${routineId} names no live routine`);
+  if (!routine) throw new DeletedRowError(`routineId ${routineId} names no live routine`);
   return routine;
 }
 

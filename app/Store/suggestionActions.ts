@@ -12,12 +12,11 @@ import type { ActionContext } from '@Services/services';
 import type { Routine } from '@Types/entities';
 import type { Adjustment, AppliedSuggestion } from '@Types/insights';
 
-import { applyRoutinePatch } from './routineActions';
+import { applyRoutinePatch, getRoutine } from './routineActions';
 
 /** Stores what undo needs, and resolves to the routine as it is before the change. */
 async function saveUndoState(transaction: Transaction, adjustment: Adjustment): Promise<Routine> {
-  const routine = await findRoutine(transaction, adjustment.routineId);
-  if (!routine) throw new Error(`adjustment.routineId ${adjustment.routineId} is not live`);
+  const routine = await getRoutine(transaction, adjustment.routineId);
   const today = getLocalDate(transaction.now);
   const makeups = await listStoredPendingMakeups(transaction, routine.id, today);
   const appliedSuggestion = {

@@ -1,10 +1,12 @@
 import { createRoutine } from '@Test/support/factories';
 import { enterText, press, renderApp, resumeApp } from '@Test/support/renderApp';
-import { readLiveRows, readRows } from '@Test/support/testRuntime';
-import { screen, waitFor } from '@testing-library/react-native';
+import { insertRows, readLiveRows, readRows } from '@Test/support/testRuntime';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+const routine = createRoutine();
 
 async function completeAndType(note: string, now?: string) {
-  const runtime = await renderApp({ now, routines: [createRoutine()] });
+  const runtime = await renderApp({ now, routines: [routine] });
   await press(/Stretch/, 'checkbox');
   await enterText('Note', note);
   return runtime;
@@ -31,6 +33,17 @@ it('shows an error and keeps the note when the write fails', async () => {
 
   expect(await screen.findByText(/Couldn't save that/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('10 min');
+});
+
+it('says so and keeps the text when the routine was deleted on another device', async () => {
+  const runtime = await completeAndType('10 min');
+  await act(() => insertRows(runtime, { routines: [{ ...routine, deleted: true }] }));
+
+  await press('Save');
+
+  expect(await screen.findByText('This was deleted on another device')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('10 min');
+  expect(await readLiveRows(runtime, 'records')).toMatchObject([{ note: null }]);
 });
 
 it('shows the count and an error for a note past the limit', async () => {

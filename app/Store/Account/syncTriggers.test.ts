@@ -93,7 +93,9 @@ describe('signed in', () => {
 
   it('uploads a failed photo whose retry fell in an offline period', async () => {
     const { network, createUuid } = device.services;
-    const occurrence = createOccurrence(createRoutine(), '2027-03-01');
+    const routine = createRoutine();
+    await insertRows(device, { routines: [routine] });
+    const occurrence = createOccurrence(routine, '2027-03-01');
     const changes = { photoBytes: CAPTURED_PHOTO.bytes };
     await saveRecord(device, { recordId: createUuid(), occurrence }, changes);
     network.intercept('PUT /photos', respondWith(503));
