@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createOccurrence, createRecord, createRoutine } from '../support/factories';
-import { enterText, press, renderApp } from '../support/renderApp';
+import { enterText, press, renderApp, resumeApp } from '../support/renderApp';
 import { insertRows, readRows } from '../support/testRuntime';
 
 const now = '2027-03-18T09:41';
@@ -73,6 +73,41 @@ describe('month view', () => {
 
     expect(await screen.findByText('Corrected')).toBeVisible();
     expect(await screen.findByText('Stopped at the Café')).toBeVisible();
+  });
+
+  describe('with a note being typed', () => {
+    async function typeNote() {
+      const runtime = await renderApp({ now: '2027-03-18T23:59', routines: [stretch] });
+      await press('Calendar', 'tab');
+      await press('Stretch, To do');
+      await press('Add a note or photo');
+      await enterText('Note', 'Late');
+      return runtime;
+    }
+
+    it('saves it to its own day after the selection has advanced at midnight', async () => {
+      await resumeApp(await typeNote(), '2027-03-19T00:01');
+      // Today's title, and then the agenda's.
+      await waitFor(() =>
+        expect(
+          screen.getAllByText('Friday, March 19', { includeHiddenElements: true }),
+        ).toHaveLength(2),
+      );
+
+      await press('Save');
+      await press(/March 18,/, 'radio');
+
+      expect(await screen.findByRole('button', { name: 'Stretch, No entry, Late' })).toBeVisible();
+    });
+
+    it('keeps the text when another device turns the routine off', async () => {
+      const runtime = await typeNote();
+
+      await act(() => insertRows(runtime, { routines: [{ ...stretch, active: false }] }));
+      await screen.findByText(/^No routines or events/, { includeHiddenElements: true });
+
+      expect(screen.getByLabelText('Note')).toHaveDisplayValue('Late');
+    });
   });
 
   it('marks today as rested', async () => {

@@ -2,7 +2,7 @@ import { useToday } from '@Hooks/useClock';
 import { useDatabaseQuery } from '@Hooks/useDatabaseQuery';
 import { useDateLabels } from '@Hooks/useDateLabels';
 import { useNavigation } from '@react-navigation/native';
-import { agendaQuery } from '@Store/calendarQueries';
+import { type AgendaItem, agendaQuery } from '@Store/calendarQueries';
 import type { DateString } from '@Types/entities';
 import { type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,15 +38,14 @@ export function DayAgenda({ date: requestedDate, Header = CompactHeader }: DayAg
   const { getDateLabel } = useDateLabels();
   const navigation = useNavigation();
   const query = useDatabaseQuery(agendaQuery, { date: requestedDate, today: useToday() });
-  const [editedItemId, setEditedItemId] = useState<string | null>(null);
+  // A copy, so that a typed note survives midnight and a sync that removes the item from the list.
+  const [openedItem, setOpenedItem] = useState<AgendaItem | null>(null);
 
   if (!query.isSuccess) return <QueryFallback query={query} />;
 
   const { date, completion, items, events } = query.data;
   const total = completion.dueCount - completion.restedCount;
-  const editedItem = items.find(({ id }) => id === editedItemId);
-  // Otherwise the editor would reopen by itself when the item is listed again.
-  if (editedItemId !== null && !editedItem) setEditedItemId(null);
+  const editedItem = items.find(({ id }) => id === openedItem?.id) ?? openedItem;
 
   return (
     <Column gap="md">
@@ -60,7 +59,7 @@ export function DayAgenda({ date: requestedDate, Header = CompactHeader }: DayAg
       <Column gap="sm">
         {items.length + events.length === 0 && <EmptyCard icon="cafe" message={t('day.empty')} />}
         {items.map((item) => (
-          <OccurrenceCard key={item.id} item={item} onEdit={setEditedItemId} />
+          <OccurrenceCard key={item.id} item={item} onEdit={setOpenedItem} />
         ))}
         {events.map((event) => (
           <EventRow key={event.id} event={event} />
@@ -72,7 +71,7 @@ export function DayAgenda({ date: requestedDate, Header = CompactHeader }: DayAg
         variant="soft"
         onPress={() => navigation.navigate('EventEditor', { date })}
       />
-      {editedItem && <OccurrenceEditor item={editedItem} onClose={() => setEditedItemId(null)} />}
+      {editedItem && <OccurrenceEditor item={editedItem} onClose={() => setOpenedItem(null)} />}
     </Column>
   );
 }

@@ -21,12 +21,12 @@ const MIN_WIDTH = { inlineNote: 375, inlineBadge: 300 };
 
 interface OccurrenceCardProps {
   item: AgendaItem;
-  onEdit: (itemId: string) => void;
+  onEdit: (item: AgendaItem) => void;
 }
 
 /** A single short note sits beside the name; any others follow it in full. */
 export const OccurrenceCard = memo(function OccurrenceCard({ item, onEdit }: OccurrenceCardProps) {
-  const { id, routine, occurrence, notes } = item;
+  const { routine, occurrence, notes } = item;
   const { t } = useTranslation();
   const scaledWidth = useScaledWidth();
   const { getStatusLabel, moveLabel, timeLabel } = useOccurrenceLabels(item);
@@ -38,7 +38,7 @@ export const OccurrenceCard = memo(function OccurrenceCard({ item, onEdit }: Occ
       : undefined;
   const captions = [moveLabel, inlineNote?.note ?? timeLabel].filter(Boolean);
   const badge = <Badge label={statusLabel} tint={STATUS_TINTS[occurrence.status]} />;
-  const openEditor = () => onEdit(id);
+  const openEditor = () => onEdit(item);
 
   function renderThumbnail(record: CompletionRecord, style: StyleProp<ViewStyle>) {
     if (record.photoRemoteKey === null) return null;
