@@ -1,26 +1,12 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { dragOnto } from './support/drag';
 import { clickButton } from './support/editors';
 import { expect, openApp, test } from './support/preview';
 import { addRoutine, completeRoutine, getCheckbox, getRoutineButton } from './support/today';
 
-/** Longer than the list's long-press delay. */
-const LONG_PRESS_MS = 700;
-
 function openOnMarch(page: Page, day: number) {
   return openApp(page, { now: `2027-03-${String(day).padStart(2, '0')}T08:00:00Z` });
-}
-
-async function dragOnto(page: Page, source: Locator, target: Locator) {
-  const targetBox = await target.boundingBox();
-  if (!targetBox) throw new Error('target has no bounding box');
-  await source.hover();
-  await page.mouse.down();
-  await page.waitForTimeout(LONG_PRESS_MS);
-  const [x, y] = [targetBox.x + targetBox.width / 2, targetBox.y + targetBox.height / 2];
-  await page.mouse.move(x, y - 15, { steps: 20 });
-  await page.waitForTimeout(300);
-  await page.mouse.up();
 }
 
 async function expectRowOrder(page: Page, names: string[]) {

@@ -1,4 +1,5 @@
 import { useIsLaunchSyncPending } from '@Hooks/useIsLaunchSyncPending';
+import { doubleTap } from '@Test/support/doubleTap';
 import { createDailyOccurrences, createOccurrence, createRoutine } from '@Test/support/factories';
 import { press, relaunchApp, renderApp, resumeApp } from '@Test/support/renderApp';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
@@ -32,6 +33,7 @@ it('acceptance check 5: a day moved to tomorrow is a makeup and is not asked aga
 
   await press('Missed it');
   await press(/^Move once/);
+  await screen.findByRole('button', { name: 'Tomorrow', disabled: false });
   await press('Tomorrow');
   await screen.findByText('Makeup added for Thu, Mar 11');
   const secondLaunch = await relaunchApp(firstLaunch);
@@ -108,6 +110,30 @@ it('keeps missed without a resolution when the choices are closed', async () => 
   ]);
 });
 
+it('picks no date with the second tap of a double tap on "Move once"', async () => {
+  const runtime = await renderApp({ now: NOW, routines: [sinceYesterday] });
+  await press('Missed it');
+
+  await doubleTap(/^Move once/, 'Tomorrow');
+
+  expect(await readRows(runtime, 'occurrences')).toMatchObject([{ status: 'missed' }]);
+});
+
+it('returns to the choices when midnight makes the day too old to move', async () => {
+  const wednesdays = createRoutine({ repeatType: 'weekdays', weekdays: [3] });
+  const runtime = await renderApp({ now: '2027-03-10T23:59', routines: [wednesdays] });
+  await press('Calendar', 'tab');
+  await press(/March 3,/, 'radio');
+  await press('Stretch, No entry');
+  await press('Missed', 'radio');
+  await press(/^Move once/);
+
+  await resumeApp(runtime, '2027-03-11T00:01');
+
+  expect(await screen.findByRole('button', { name: /^Pick up next time/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Move once/ })).toBeNull();
+});
+
 it('asks nothing more about a routine that is turned off', async () => {
   const runtime = await renderApp({ now: NOW, routines: [createRoutine()] });
 
@@ -164,7 +190,8 @@ it('waits until Today is focused', async () => {
   const runtime = await renderApp({ now: '2027-03-09T08:00', routines: [sinceYesterday] });
   await press('Settings', 'tab');
   await resumeApp(runtime, NOW);
-  await expectNoCard();
+  await screen.findByText('Wednesday, March 10', { includeHiddenElements: true });
+  expect(screen.queryByText(QUESTION, { includeHiddenElements: true })).not.toBeOnTheScreen();
   expect(await listPromptedDates(runtime)).toEqual([]);
 
   await press('Today', 'tab');

@@ -168,6 +168,19 @@ it("shows the new day's events by time on resume", async () => {
   expect(second).toHaveTextContent('Dinner');
 });
 
+it("offers none of the previous day's rows while the new day loads", async () => {
+  const runtime = await renderApp({ routines: [stretch] });
+  await screen.findByRole('checkbox', { name: 'Stretch' });
+  let releaseDatabase: () => void = jest.fn();
+  void runtime.database.read(() => new Promise<void>((resolve) => (releaseDatabase = resolve)));
+
+  await resumeApp(runtime, '2027-03-02T08:00');
+  expect(screen.queryByRole('checkbox')).toBeNull();
+
+  releaseDatabase();
+  expect(await screen.findByRole('checkbox', { name: 'Stretch' })).toBeOnTheScreen();
+});
+
 it('shows an error and stays unchecked when the write fails', async () => {
   const { services } = await renderApp({ routines: [stretch] });
   await screen.findByRole('checkbox');

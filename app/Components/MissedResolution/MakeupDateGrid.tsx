@@ -14,7 +14,12 @@ import { Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-export function MakeupDateGrid({ onSelect }: { onSelect: (date: DateString) => void }) {
+interface MakeupDateGridProps {
+  isDisabled: boolean;
+  onSelect: (date: DateString) => void;
+}
+
+export function MakeupDateGrid({ isDisabled, onSelect }: MakeupDateGridProps) {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatter();
   const { getRelativeDateLabel } = useDateLabels();
@@ -26,6 +31,7 @@ export function MakeupDateGrid({ onSelect }: { onSelect: (date: DateString) => v
         <Touchable
           key={date}
           aria-label={getRelativeDateLabel(date)}
+          disabled={isDisabled}
           style={[cardStyles.card, styles.tile]}
           onPress={() => onSelect(date)}
         >

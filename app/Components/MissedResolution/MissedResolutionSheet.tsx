@@ -2,6 +2,7 @@ import { useActionRunner } from '@Hooks/useActionRunner';
 import { useToday } from '@Hooks/useClock';
 import { useDatabaseQuery } from '@Hooks/useDatabaseQuery';
 import { useDateLabels } from '@Hooks/useDateLabels';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 import { useFormatter } from '@Hooks/useFormatter';
 import { useToast } from '@Hooks/useToast';
 import { moveOccurrence, resolveMissedOccurrence } from '@Store/missedDayActions';
@@ -36,7 +37,15 @@ export function MissedResolutionSheet(props: MissedResolutionSheetProps) {
   const { runAction } = useActionRunner();
   const showToast = useToast();
   const isMovable = useDatabaseQuery(isMovableQuery, { key: occurrence, today: useToday() });
-  const [isSelectingDate, setIsSelectingDate] = useState(false);
+  const { isGuarding, startGuard } = useDoubleTapGuard();
+  const [step, setStep] = useState<'resolution' | 'date'>('resolution');
+  // Midnight or a sync can make the occurrence immovable while the dates are shown.
+  const isSelectingDate = step === 'date' && isMovable.data === true;
+
+  function showStep(nextStep: typeof step) {
+    setStep(nextStep);
+    startGuard();
+  }
 
   async function saveResolution(action: (runtime: Runtime) => Promise<void>, message?: string) {
     if (!(await runAction(action))) return;
@@ -74,11 +83,12 @@ export function MissedResolutionSheet(props: MissedResolutionSheetProps) {
       </Row>
       {isSelectingDate ? (
         <>
-          <MakeupDateGrid onSelect={(date) => void moveToDate(date)} />
+          <MakeupDateGrid isDisabled={isGuarding} onSelect={(date) => void moveToDate(date)} />
           <Button
             label={t('common.back')}
             variant="secondary"
-            onPress={() => setIsSelectingDate(false)}
+            disabled={isGuarding}
+            onPress={() => showStep('resolution')}
           />
         </>
       ) : (
@@ -89,6 +99,7 @@ export function MissedResolutionSheet(props: MissedResolutionSheetProps) {
             title={t('missedDay.pickUp')}
             subtitle={t('missedDay.pickUpHint')}
             accessory={false}
+            disabled={isGuarding}
             onPress={() => void keepSchedule()}
           />
           {isMovable.data === true && (
@@ -97,7 +108,8 @@ export function MissedResolutionSheet(props: MissedResolutionSheetProps) {
               tint="blue"
               title={t('missedDay.move')}
               subtitle={t('missedDay.moveHint')}
-              onPress={() => setIsSelectingDate(true)}
+              disabled={isGuarding}
+              onPress={() => showStep('date')}
             />
           )}
           {routine.active && (
@@ -107,6 +119,7 @@ export function MissedResolutionSheet(props: MissedResolutionSheetProps) {
               title={t('missedDay.turnOff')}
               subtitle={t('missedDay.turnOffHint')}
               accessory={false}
+              disabled={isGuarding}
               onPress={() => void deactivateRoutine()}
             />
           )}

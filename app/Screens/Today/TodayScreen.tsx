@@ -27,7 +27,8 @@ export function TodayScreen() {
   const isNoteSheetEnabled = useSetting('isNoteSheetEnabled');
   const [noteTarget, setNoteTarget] = useState<NoteTarget | null>(null);
   const [hasNewCompletion, setHasNewCompletion] = useState(false);
-  const data = query.isSuccess ? query.data : undefined;
+  // Placeholder data is the previous day's, and a tap on one of its rows would change that day.
+  const data = query.isSuccess && !query.isPlaceholderData ? query.data : undefined;
 
   const openNote = useCallback((item: RoutineItem, record: CompletionRecord | null) => {
     setNoteTarget({ item, record, isAfterCompletion: false });
