@@ -64,6 +64,11 @@ describe('getSuggestionWindow', () => {
     expect(getSuggestionWindow([createRoutine()], TODAY)).toEqual(expected);
   });
 
+  it('starts no earlier than the first day of data', () => {
+    const expected = { start: '2027-03-01', end: '2027-03-14' };
+    expect(getSuggestionWindow([createRoutine()], '2027-03-17')).toEqual(expected);
+  });
+
   it('is the first 7 days of data when the 28 days hold fewer', () => {
     const routines = [createRoutine({ createdAt: '2027-03-04' })];
     const expected = { start: '2027-03-04', end: '2027-03-10' };

@@ -7,6 +7,7 @@ import {
   countDaysBetween,
   formatMinuteOfDay,
   getEarlierDate,
+  getLaterDate,
   getLocalDate,
   getLocalTime,
   getPeriodRange,
@@ -60,7 +61,10 @@ export function getSuggestionWindow(routines: readonly Routine[], today: DateStr
   const monday = getPeriodRange('week', today).start;
   return countDaysBetween(firstDate, monday) < REQUIRED_DAY_COUNT
     ? { start: firstDate, end: addDays(firstDate, REQUIRED_DAY_COUNT - 1) }
-    : { start: addDays(monday, -WINDOW_DAY_COUNT), end: addDays(monday, -1) };
+    : {
+        start: getLaterDate(firstDate, addDays(monday, -WINDOW_DAY_COUNT)),
+        end: addDays(monday, -1),
+      };
 }
 
 function rankByLowestRate({ doneCount, sampleCount }: RateCounts) {

@@ -131,7 +131,7 @@ describe('routine history', () => {
 
     expect(history).toMatchObject({
       streak: { currentStreak: 1, bestStreak: 2 },
-      completionRate: 2 / 3,
+      completion: { completionRate: 2 / 3, pendingCount: 0 },
     });
   });
 });

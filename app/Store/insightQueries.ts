@@ -67,6 +67,7 @@ export const periodInsightsQuery = defineQuery({
     return {
       summary: summarizePeriod(due, period, today),
       hasEarlierPeriod: routines.some(({ createdAt }) => createdAt < trendWindow.current.start),
+      precedesHistory: routines.every(({ createdAt }) => createdAt > trendWindow.current.end),
       trends: trends.sort((first, second) => compareTrends(first.trend, second.trend)),
     };
   },

@@ -3,7 +3,7 @@ import { listOccurrences } from '@Database/occurrenceRepository';
 import { findRoutine } from '@Database/routineRepository';
 import { groupBy } from '@Domain/arrays';
 import { getHeatmapStatus, type HeatmapStatus } from '@Domain/calendarGrid';
-import { calculateCompletion, summarizeCompletion } from '@Domain/completion';
+import { calculateCompletion, type Completion, summarizeCompletion } from '@Domain/completion';
 import { getPeriodRange } from '@Domain/dates';
 import { listDueOccurrences } from '@Domain/dueOccurrences';
 import { type Streak, ZERO_STREAK } from '@Domain/streak';
@@ -23,7 +23,7 @@ export interface RoutineHistory {
   routine: CategorizedRoutine;
   streak: Streak;
   /** Over the requested period. */
-  completionRate: number | null;
+  completion: Completion;
   trend: Trend;
   recentEntries: JournalEntry[];
   recentPhotos: JournalEntry[];
@@ -47,7 +47,7 @@ export const routineHistoryQuery = defineQuery<
     return {
       routine,
       streak: streaks[routineId] ?? ZERO_STREAK,
-      completionRate: calculateCompletion([routine], occurrences, range, today).completionRate,
+      completion: calculateCompletion([routine], occurrences, range, today),
       trend: await loadRoutineTrend(reader, routine, period.kind, today, period.offset),
       recentEntries: await listJournalEntries(reader, { routineId }, page),
       recentPhotos: await listJournalEntries(reader, { routineId, isPhotoRequired: true }, page),

@@ -1,7 +1,10 @@
 import { generateDemoSeed } from '@Dev/seeds/demoSeed';
+import { doubleTap } from '@Test/support/doubleTap';
+import { createOccurrence, createRoutine } from '@Test/support/factories';
 import { createHistory } from '@Test/support/histories';
 import { press, relaunchApp, renderApp } from '@Test/support/renderApp';
-import { screen } from '@testing-library/react-native';
+import { insertRows, readRows } from '@Test/support/testRuntime';
+import { act, screen } from '@testing-library/react-native';
 
 async function openInsights(pattern: string, now: string) {
   const { routine, occurrences } = createHistory(pattern);
@@ -42,6 +45,36 @@ it('applies the suggestion, keeps it applied over a relaunch, and undoes it', as
   await press('Insights', 'tab');
   await press('Undo');
   expect(await screen.findByText('Take Friday off Stretch')).toBeOnTheScreen();
+});
+
+it('does not undo the suggestion with the second tap of a double tap', async () => {
+  const runtime = await openInsights('xxxx.xx '.repeat(4), '2027-03-29T08:00');
+
+  await doubleTap('Remove Friday', 'Undo');
+
+  expect(await readRows(runtime, 'routines')).toMatchObject([{ weekdays: [0, 1, 2, 3, 4, 6] }]);
+});
+
+it("explains why Routine detail's rate is below the trend's while today is pending", async () => {
+  await openInsights('xxx', '2027-03-04T08:00');
+  await press(/^Stretch, Steady, 100%/);
+
+  await screen.findByText('This week');
+  expect(screen.getByText('75%')).toBeOnTheScreen();
+  expect(screen.getByText('1 left today')).toBeOnTheScreen();
+});
+
+it('returns to the current period after all data is deleted', async () => {
+  const runtime = await openInsights('xxxxxxx xxx', '2027-03-10T20:00');
+  await press('Previous week');
+  await screen.findByText('7 of 7 completed');
+  const routine = createRoutine({ createdAt: '2027-03-10' });
+  const occurrences = [createOccurrence(routine, '2027-03-10')];
+
+  await act(() => runtime.account.deleteAllData());
+  await act(() => insertRows(runtime, { routines: [routine], occurrences }));
+
+  expect(await screen.findByText('1 of 1 completed')).toBeOnTheScreen();
 });
 
 it('shows a suggestion and all three labels for the demo seed', async () => {

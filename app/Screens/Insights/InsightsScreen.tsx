@@ -28,7 +28,11 @@ function InsightsContent() {
   if (!overviewQuery.isSuccess) return <QueryFallback query={overviewQuery} />;
   if (!periodQuery.isSuccess) return <QueryFallback query={periodQuery} />;
   const overview = overviewQuery.data;
-  const { summary, trends, hasEarlierPeriod } = periodQuery.data;
+  const { summary, trends, hasEarlierPeriod, precedesHistory } = periodQuery.data;
+  // The selection outlives the deletion of the routines that made its period reachable.
+  if (precedesHistory && period.offset < 0 && !periodQuery.isPlaceholderData) {
+    setPeriod({ ...period, offset: 0 });
+  }
   if (!overview.hasSettledOccurrence) {
     return <InsightsEmptyState hasRoutines={overview.hasRoutines} />;
   }

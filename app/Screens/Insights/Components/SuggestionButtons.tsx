@@ -3,21 +3,23 @@ import { Row } from '@Components/Layout';
 import { useActionRunner } from '@Hooks/useActionRunner';
 import { useFormatter } from '@Hooks/useFormatter';
 import { useNavigation } from '@react-navigation/native';
-import { applySuggestion, beginManualAdjustment } from '@Store/suggestionActions';
+import { beginManualAdjustment } from '@Store/suggestionActions';
 import type { Adjustment, RoutineSuggestion } from '@Types/insights';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-export function SuggestionButtons({ suggestion }: { suggestion: RoutineSuggestion }) {
+interface SuggestionButtonsProps {
+  suggestion: RoutineSuggestion;
+  isDisabled: boolean;
+  onApply: (adjustment: Adjustment) => void;
+}
+
+export function SuggestionButtons({ suggestion, isDisabled, onApply }: SuggestionButtonsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime, formatWeekday } = useFormatter();
   const { runAction } = useActionRunner();
   const { routineId } = suggestion;
-
-  function applyAdjustment(adjustment: Adjustment) {
-    void runAction((runtime) => applySuggestion(runtime, adjustment));
-  }
 
   async function openEditor(adjustment: Adjustment) {
     const isSaved = await runAction((runtime) => beginManualAdjustment(runtime, adjustment));
@@ -29,20 +31,20 @@ export function SuggestionButtons({ suggestion }: { suggestion: RoutineSuggestio
       case 'removeWeekday': {
         const weekday = formatWeekday(suggestion.weekday, 'long');
         const label = t('suggestion.removeWeekday.apply', { weekday });
-        return [{ label, onPress: () => applyAdjustment(suggestion) }];
+        return [{ label, onPress: () => onApply(suggestion) }];
       }
       case 'reduceRoutine':
         return [
           { label: t('suggestion.reduceRoutine.edit'), onPress: () => void openEditor(suggestion) },
           {
             label: t('suggestion.reduceRoutine.apply'),
-            onPress: () => applyAdjustment(suggestion),
+            onPress: () => onApply(suggestion),
           },
         ];
       case 'moveReminder': {
         const time = formatTime(suggestion.suggestedTime);
         const label = t('suggestion.moveReminder.apply', { time });
-        return [{ label, onPress: () => applyAdjustment(suggestion) }];
+        return [{ label, onPress: () => onApply(suggestion) }];
       }
       case 'highlightBestRoutine': {
         const label = t('suggestion.highlightBestRoutine.open');
@@ -54,7 +56,14 @@ export function SuggestionButtons({ suggestion }: { suggestion: RoutineSuggestio
   return (
     <Row gap="sm" align="stretch" isWrapping>
       {listButtons().map((button) => (
-        <Button key={button.label} variant="onHero" isCompact style={styles.button} {...button} />
+        <Button
+          key={button.label}
+          variant="onHero"
+          isCompact
+          disabled={isDisabled}
+          style={styles.button}
+          {...button}
+        />
       ))}
     </Row>
   );

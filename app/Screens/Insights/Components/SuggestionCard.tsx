@@ -7,9 +7,11 @@ import { RADIUS, SPACING } from '@Constants/theme';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
 import { REQUIRED_DAY_COUNT } from '@Domain/suggestion';
 import { useActionRunner } from '@Hooks/useActionRunner';
+import { useDoubleTapGuard } from '@Hooks/useDoubleTapGuard';
 import { useTrendLabels } from '@Hooks/useTrendLabels';
 import type { SuggestionState } from '@Store/insightQueries';
-import { undoSuggestion } from '@Store/suggestionActions';
+import type { Runtime } from '@Store/runtime';
+import { applySuggestion, undoSuggestion } from '@Store/suggestionActions';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -36,8 +38,17 @@ export function SuggestionCard({ state }: { state: SuggestionState }) {
   const styles = useStyles();
   const { getRangeLabel } = useTrendLabels();
   const { runAction } = useActionRunner();
+  const { isGuarding, startGuard } = useDoubleTapGuard();
   const { title, message } = useSuggestionText(state);
   const isApplied = state.status === 'applied';
+
+  /** Apply and Undo replace each other in the same position. */
+  function runGuardedAction(action: (runtime: Runtime) => Promise<void>) {
+    void runAction(async (runtime) => {
+      await action(runtime);
+      startGuard();
+    });
+  }
 
   return (
     <HeroCard style={styles.card}>
@@ -61,14 +72,23 @@ export function SuggestionCard({ state }: { state: SuggestionState }) {
         <Text color={onHero}>{message}</Text>
       </Column>
       {state.status === 'waiting' && <DayProgress remainingDayCount={state.remainingDayCount} />}
-      {state.status === 'open' && <SuggestionButtons suggestion={state.suggestion} />}
+      {state.status === 'open' && (
+        <SuggestionButtons
+          suggestion={state.suggestion}
+          isDisabled={isGuarding}
+          onApply={(adjustment) =>
+            runGuardedAction((runtime) => applySuggestion(runtime, adjustment))
+          }
+        />
+      )}
       {isApplied && (
         <Button
           variant="onHero"
           isCompact
           icon="arrow-undo"
           label={t('common.undo')}
-          onPress={() => void runAction(undoSuggestion)}
+          disabled={isGuarding}
+          onPress={() => runGuardedAction(undoSuggestion)}
         />
       )}
     </HeroCard>

@@ -14,7 +14,8 @@ import { useTranslation } from 'react-i18next';
 const MAX_TITLE_LENGTH = 24;
 
 export function RoutineSummary({ history, period }: { history: RoutineHistory; period: Period }) {
-  const { routine, streak, completionRate } = history;
+  const { routine, streak } = history;
+  const { completionRate, pendingCount } = history.completion;
   const { t } = useTranslation();
   const { formatNumber, formatRate, formatTime } = useFormatter();
   const { getScheduleLabel } = useDateLabels();
@@ -48,6 +49,9 @@ export function RoutineSummary({ history, period }: { history: RoutineHistory; p
           value={formatRate(completionRate)}
           label={
             period.offset === 0 ? t(`routineDetail.current.${period.kind}`) : getPeriodLabel(period)
+          }
+          detail={
+            pendingCount > 0 ? t('insights.counts.pending', { count: pendingCount }) : undefined
           }
         />
       </Row>
