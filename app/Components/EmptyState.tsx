@@ -37,12 +37,13 @@ export function EmptyState({
           </Text>
         )}
       </Column>
-      {children}
+      <Column gap="lg" style={styles.actions}>{children}</Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: SPACING.xl },
+  actions: { minWidth: 200, maxWidth: '100%' },
   text: { maxWidth: 288 },
 });

@@ -21,6 +21,7 @@ export function Text(props: TextProps) {
   const { colors, language } = useTheme();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         getTextStyle(variant, language, weight),

@@ -93,6 +93,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     height: CREATE_BUTTON_SIZE,
     borderRadius: CREATE_BUTTON_SIZE / 2,
     backgroundColor: colors.accent,
-    boxShadow: `0 2px 14px ${colors.accent}66`,
+    // The ring separates the button from a gradient card that scrolls behind it.
+    boxShadow: `0 2px 14px ${colors.accent}66, 0 0 0 3px ${colors.background}`,
   },
 }));

@@ -33,7 +33,7 @@ export function CompletionCheckbox({ label, isChecked, onPress }: CompletionChec
       onPress={onPress}
     >
       <View style={[styles.box, styles.outline, isChecked && styles.hidden]} />
-      <Animated.View aria-hidden style={[styles.box, { backgroundColor: fillColor }, fillStyle]}>
+      <Animated.View aria-hidden style={[styles.box, styles.fill, { backgroundColor: fillColor }, fillStyle]}>
         <Checkbox value={isChecked} color={fillColor} style={styles.checkbox} />
       </Animated.View>
     </Touchable>
@@ -58,6 +58,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     pointerEvents: 'none',
   },
   outline: { borderWidth: 2, borderColor: colors.textMuted },
+  fill: { borderWidth: 2, borderColor: colors.accent },
   hidden: { opacity: 0 },
   checkbox: { width: 20, height: 20 },
 }));

@@ -55,7 +55,7 @@ export function NoRoutinesState() {
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: SPACING.xl },
-  ideas: { alignSelf: 'stretch', marginTop: SPACING.md },
+  button: { alignSelf: 'center', minWidth: 200, paddingHorizontal: SPACING.xl },
+  ideas: { marginTop: SPACING.md },
   chip: { paddingHorizontal: 14 },
 });
