@@ -1,9 +1,8 @@
 import { RADIUS, SPACING } from '@Constants/theme';
 import type { ConfirmOptions } from '@Contexts/OverlayContext';
 import { createStyleHook } from '@Contexts/ThemeProvider';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
 import { Column } from './Layout';
@@ -21,10 +20,6 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cancel = () => onAnswer(false);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
     <Overlay label={title} onRequestClose={cancel}>

@@ -37,7 +37,9 @@ export function EmptyState({
           </Text>
         )}
       </Column>
-      <Column gap="lg" style={styles.actions}>{children}</Column>
+      <Column gap="lg" style={styles.actions}>
+        {children}
+      </Column>
     </Column>
   );
 }

@@ -3,13 +3,12 @@ import {
   getMaxFontScale,
   getTextStyle,
   TEXT_VARIANTS,
-  type TextVariant,
+  type Variant,
 } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
 
 import { Row } from './Layout';
-import { Text } from './Text';
 
 /** The library makes each digit as wide as a zero, which is wider than the font's own spacing. */
 const DIGIT_OVERLAP_EM = 0.05;
@@ -17,8 +16,6 @@ const DIGIT_OVERLAP_EM = 0.05;
 interface RollingNumberProps {
   /** A whole number. */
   value: number;
-  /** Static text after the digits, such as a percent sign. */
-  suffix?: string;
   variant: TextVariant;
   weight?: FontWeight;
   color?: string;
@@ -26,8 +23,8 @@ interface RollingNumberProps {
 }
 
 /** Hidden from screen readers, because it renders all ten digits: label the parent instead. */
-export function RollingNumber({ value, suffix, ...textProps }: RollingNumberProps) {
-  const { variant, weight, color, maxFontSizeMultiplier = getMaxFontScale(variant) } = textProps;
+export function RollingNumber(props: RollingNumberProps) {
+  const { value, variant, weight, color, maxFontSizeMultiplier = getMaxFontScale(variant) } = props;
   const { colors, language } = useTheme();
   const textStyle = { ...getTextStyle(variant, language, weight), color: color ?? colors.text };
   return (
@@ -41,7 +38,6 @@ export function RollingNumber({ value, suffix, ...textProps }: RollingNumberProp
         digitContainerStyle={{ marginRight: -TEXT_VARIANTS[variant].fontSize * DIGIT_OVERLAP_EM }}
         spinningAnimationConfig={{ duration: 400 }}
       />
-      {suffix !== undefined && <Text {...textProps}>{suffix}</Text>}
     </Row>
   );
 }

@@ -1,7 +1,6 @@
 import { Card } from '@Components/Card';
 import { IconButton } from '@Components/IconButton';
 import { Column, Row } from '@Components/Layout';
-import { RollingNumber } from '@Components/RollingNumber';
 import { Text } from '@Components/Text';
 import { SPACING } from '@Constants/theme';
 import type { PeriodSummary } from '@Domain/periodSummary';
@@ -14,9 +13,6 @@ import { View } from 'react-native';
 
 import { useChartLabels } from '../hooks/useChartLabels';
 import { BarChart } from './BarChart';
-
-/** At a larger scale, "100 %" would not fit beside the buttons. */
-const RATE_TEXT_PROPS = { variant: 'display', maxFontSizeMultiplier: 1.1 } as const;
 
 interface PeriodCardProps {
   summary: PeriodSummary;
@@ -49,15 +45,10 @@ export function PeriodCard({ summary, hasEarlierPeriod, onChange }: PeriodCardPr
             {selectedBar ? getBarTitle(selectedBar, 'short') : periodLabel}
           </Text>
           <View accessible role="img" aria-label={t('insights.rate', { rate: formatRate(rate) })}>
-            {rate === null ? (
-              <Text {...RATE_TEXT_PROPS}>{formatRate(rate)}</Text>
-            ) : (
-              <RollingNumber
-                {...RATE_TEXT_PROPS}
-                value={parseInt(formatRate(rate), 10)}
-                suffix={formatRate(rate).replace(/^\d+/, '')}
-              />
-            )}
+            {/* At a larger scale, "100 %" would not fit beside the buttons. */}
+            <Text variant="display" maxFontSizeMultiplier={1.1} style={{ letterSpacing: -1.5 }}>
+              {formatRate(rate)}
+            </Text>
           </View>
         </Column>
         <IconButton

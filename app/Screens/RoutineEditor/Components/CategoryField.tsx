@@ -62,7 +62,7 @@ export function CategoryField({ control }: { control: Control<RoutineInput> }) {
       {/* The sheet's Save covers the editor's Save, so this view absorbs a second tap. */}
       {isGuarding && (
         <Portal>
-          <View collapsable={false} style={StyleSheet.absoluteFill} />
+          <View key="doubleTapGuard" collapsable={false} style={StyleSheet.absoluteFill} />
         </Portal>
       )}
     </FormSection>

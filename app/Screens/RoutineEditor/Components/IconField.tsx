@@ -12,7 +12,7 @@ import { routineCatalogQuery } from '@Store/routineQueries';
 import { useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 /** The routine's icon in its category's tint. Pressing it opens the icon picker. */
 export function IconField({ control }: { control: Control<RoutineInput> }) {
@@ -30,10 +30,7 @@ export function IconField({ control }: { control: Control<RoutineInput> }) {
       <Touchable
         aria-label={t('routineEditor.chooseIcon')}
         accessibilityValue={{ text: t(`icons.${selectedName}`) }}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
       >
         <RoutineIcon routine={{ iconName: selectedName, tint }} size={56} />
         <View style={styles.badge}>

@@ -33,7 +33,10 @@ export function CompletionCheckbox({ label, isChecked, onPress }: CompletionChec
       onPress={onPress}
     >
       <View style={[styles.box, styles.outline, isChecked && styles.hidden]} />
-      <Animated.View aria-hidden style={[styles.box, styles.fill, { backgroundColor: fillColor }, fillStyle]}>
+      <Animated.View
+        aria-hidden
+        style={[styles.box, styles.fill, { backgroundColor: fillColor }, fillStyle]}
+      >
         <Checkbox value={isChecked} color={fillColor} style={styles.checkbox} />
       </Animated.View>
     </Touchable>

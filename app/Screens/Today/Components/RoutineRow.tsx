@@ -104,7 +104,6 @@ export const RoutineRow = memo(function RoutineRow(props: RoutineRowProps) {
           <Text variant="row">{name}</Text>
           <Row gap="sm" align="flex-end">
             <Column flex={1}>
-              {' '}
               {details.map(({ icon, text, maxLineCount }, index) => (
                 <Row key={index} gap="xs">
                   {icon && <Icon name={icon} size={13} color={colors.textMuted} />}
