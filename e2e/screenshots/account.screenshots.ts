@@ -39,7 +39,11 @@ async function captureWithText(page: Page, name: string, text: string | RegExp) 
 }
 
 async function cancelDialog(page: Page, label = 'Cancel') {
+  const dialogs = page.getByRole('dialog', { includeHidden: true });
+  const dialogCount = await dialogs.count();
   await page.getByRole('button', { name: label }).last().click();
+  // A closing dialog keeps its buttons until it has faded out.
+  await expect(dialogs).toHaveCount(dialogCount - 1);
 }
 
 /** Uploads the demo from `firstDevice`, and leaves both devices on the Account screen. */
@@ -147,9 +151,11 @@ test('an event that another device deletes during an edit', async ({
   await page.context().setOffline(true);
 
   await clickButton(otherDevice, 'Delete event');
+  const pushResponse = otherDevice.waitForResponse(
+    (response) => response.request().postData()?.includes('Dentist') ?? false,
+  );
   await clickButton(otherDevice, 'Delete');
-  await openAccountScreen(otherDevice);
-  await waitForSync(otherDevice);
+  await pushResponse;
   await otherDevice.close();
 
   await page.context().setOffline(false);

@@ -23,6 +23,7 @@ test('event editor', async ({ page }) => {
   await clickButton(page, 'Time');
   await captureScreenshot(page, 'time-picker');
   await clickButton(page, 'Done');
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await clickButton(page, 'Close');
   await captureScreenshot(page, 'event-editor-discard');
 });

@@ -60,6 +60,7 @@ test('missed day, its resolutions and a makeup', async ({ page }) => {
 
   await page.getByRole('dialog').getByRole('button', { name: 'Today' }).click();
   await clickButton(page, 'Rested');
+  await expect(page.getByText(/^How did/)).toBeHidden();
   await page.getByText('Makeup for Thu, Mar 18').scrollIntoViewIfNeeded();
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 400);
