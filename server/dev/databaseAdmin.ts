@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { getErrorCode } from '../src/database/errors.js';
-import { migrateDatabase, runWithClient } from '../src/database/migrations.js';
+import { migrateDatabase } from '../src/database/migrations.js';
 import { loadDevConfig } from './config.js';
+import { runWithClient } from '../src/database/connection.js';
 
 const UNKNOWN_DATABASE_CODE = '3D000';
 // Concurrent CREATE DATABASE statements fail with duplicate_database or unique_violation.

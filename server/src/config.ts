@@ -4,16 +4,16 @@ import { MEGABYTE, type Limits } from './limits.js';
 
 const MIN_JWT_SECRET_BYTES = 32;
 
-const requiredString = z.string('is required');
-const positiveInteger = z.coerce.number().int().positive();
+const requiredStringSchema = z.string('is required');
+const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const databaseEnvironmentSchema = z.object({
-  DATABASE_URL: requiredString.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: requiredStringSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
 });
 
 const environmentSchema = databaseEnvironmentSchema.extend({
-  GOOGLE_CLIENT_ID: requiredString,
-  JWT_SECRET: requiredString.refine(
+  GOOGLE_CLIENT_ID: requiredStringSchema,
+  JWT_SECRET: requiredStringSchema.refine(
     (secret) => Buffer.byteLength(secret) >= MIN_JWT_SECRET_BYTES,
     `must have at least ${MIN_JWT_SECRET_BYTES} bytes`,
   ),
@@ -21,11 +21,11 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  DATABASE_POOL_SIZE: positiveInteger.default(10),
-  AUTH_REQUESTS_PER_MINUTE: positiveInteger.default(300),
-  ACCOUNT_REQUESTS_PER_MINUTE: positiveInteger.default(3000),
-  ACCOUNT_ROW_STORAGE_MB: positiveInteger.default(500),
-  ACCOUNT_PHOTO_STORAGE_MB: positiveInteger.default(25_000),
+  DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+  AUTH_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(300),
+  ACCOUNT_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(3000),
+  ACCOUNT_ROW_STORAGE_MB: positiveIntegerSchema.default(500),
+  ACCOUNT_PHOTO_STORAGE_MB: positiveIntegerSchema.default(25_000),
 });
 
 export type Environment = Record<string, string | undefined>;
@@ -59,8 +59,8 @@ export function loadConfig(environment: Environment) {
     limits: {
       authRequestsPerMinute: values.AUTH_REQUESTS_PER_MINUTE,
       accountRequestsPerMinute: values.ACCOUNT_REQUESTS_PER_MINUTE,
-      maxRowBytes: values.ACCOUNT_ROW_STORAGE_MB * MEGABYTE,
-      maxPhotoBytes: values.ACCOUNT_PHOTO_STORAGE_MB * MEGABYTE,
+      maxRowStorageBytes: values.ACCOUNT_ROW_STORAGE_MB * MEGABYTE,
+      maxPhotoStorageBytes: values.ACCOUNT_PHOTO_STORAGE_MB * MEGABYTE,
     } satisfies Limits,
   };
 }

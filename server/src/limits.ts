@@ -13,6 +13,6 @@ export const PAGE_TARGET_BYTES = 2 * MEGABYTE;
 export interface Limits {
   authRequestsPerMinute: number;
   accountRequestsPerMinute: number;
-  maxRowBytes: number;
-  maxPhotoBytes: number;
+  maxRowStorageBytes: number;
+  maxPhotoStorageBytes: number;
 }

@@ -13,7 +13,7 @@ import {
   createTombstone,
   LATER_TIME,
 } from './support/factories.js';
-import { startSignedIn, useTestDatabase, type TestServer } from './support/testServer.js';
+import { startServerWithClient, useTestDatabase, type TestServer } from './support/testServer.js';
 
 const databaseUrl = useTestDatabase();
 
@@ -29,8 +29,8 @@ async function uploadData(client: ApiClient): Promise<void> {
   await client.putPhoto(photoKey, photo).expect(204);
 }
 
-async function startWithData() {
-  const { server, client: owner } = await startSignedIn(databaseUrl);
+async function startServerWithData() {
+  const { server, client: owner } = await startServerWithClient(databaseUrl);
   await uploadData(owner);
   return { server, owner, otherUser: await server.signIn() };
 }
@@ -57,31 +57,31 @@ async function listTablesContaining({ database }: TestServer, text: string): Pro
 
 describe('another user with the same IDs', () => {
   it('cannot pull the rows', async () => {
-    const { otherUser } = await startWithData();
+    const { otherUser } = await startServerWithData();
     await otherUser.createSecondDevice().sync({ events: [createEvent()] });
     expect((await otherUser.sync()).changes).toMatchObject({ routines: [], records: [] });
   });
 
   it('cannot read a row by losing a conflict with it', async () => {
-    const { otherUser } = await startWithData();
+    const { otherUser } = await startServerWithData();
     const response = await otherUser.sync({ records: [{ ...record, note: 'Another note' }] });
     expect(response.changes.records).toEqual([]);
   });
 
   it('cannot read the photo', async () => {
-    const { otherUser } = await startWithData();
+    const { otherUser } = await startServerWithData();
     expectProblem(await otherUser.getPhoto(photoKey), 404, 'not_found');
   });
 
   it('cannot overwrite a row or the photo', async () => {
-    const { owner, otherUser } = await startWithData();
+    const { owner, otherUser } = await startServerWithData();
     await otherUser.sync({ records: [{ ...record, note: 'Edited', updatedAt: LATER_TIME }] });
     await otherUser.putPhoto(photoKey, createJpeg(32, 2)).expect(204);
     await expectDataIntact(owner);
   });
 
   it('cannot delete anything through a tombstone and its purge', async () => {
-    const { server, owner, otherUser } = await startWithData();
+    const { server, owner, otherUser } = await startServerWithData();
     await uploadData(otherUser);
     await otherUser.sync({ routines: [createTombstone(routine)] });
     const summary = await purgeExpiredData(server, { retentionMs: -1000 });
@@ -90,7 +90,7 @@ describe('another user with the same IDs', () => {
   });
 
   it('cannot delete anything by deleting their own account', async () => {
-    const { owner, otherUser } = await startWithData();
+    const { owner, otherUser } = await startServerWithData();
     await uploadData(otherUser);
     await otherUser.request('delete', '/account').expect(204);
     await expectDataIntact(owner);
@@ -99,7 +99,7 @@ describe('another user with the same IDs', () => {
 
 describe('DELETE /account', () => {
   it('leaves no row of the account', async () => {
-    const { server, owner } = await startWithData();
+    const { server, owner } = await startServerWithData();
     const { id } = owner.session.user;
     const allTables = ['photos', 'refresh_tokens', 'sync_rows', 'users'];
     expect(await listTablesContaining(server, id)).toEqual(allTables);
@@ -108,7 +108,7 @@ describe('DELETE /account', () => {
   });
 
   it('invalidates the access and refresh tokens at once', async () => {
-    const { owner } = await startWithData();
+    const { owner } = await startServerWithData();
     await owner.request('delete', '/account').expect(204);
     expectProblem(await owner.postSync(), 401, 'invalid_access_token');
     expectProblem(await owner.postSync(changes), 401, 'invalid_access_token');
@@ -118,20 +118,20 @@ describe('DELETE /account', () => {
   });
 
   it('succeeds when it is repeated', async () => {
-    const { owner } = await startWithData();
+    const { owner } = await startServerWithData();
     await owner.request('delete', '/account').expect(204);
     expect((await owner.request('delete', '/account')).status).toBe(204);
   });
 
   it('does not let an old token reach a new account of the same identity', async () => {
-    const { server, owner } = await startWithData();
+    const { server, owner } = await startServerWithData();
     await owner.request('delete', '/account').expect(204);
     await server.signIn(owner.session.user.email);
     expectProblem(await owner.postSync(), 401, 'invalid_access_token');
   });
 
   it('leaves no row when writes race with it', async () => {
-    const { server, owner } = await startWithData();
+    const { server, owner } = await startServerWithData();
     const createWrites = () => [
       owner.postSync({ events: [createEvent()] }),
       owner.putPhoto(randomUUID(), photo),

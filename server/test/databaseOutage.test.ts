@@ -4,20 +4,20 @@ import { schedulePurge } from '../src/purge/schedule.js';
 import { expectProblem } from './support/assertions.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
 import { createEvent } from './support/factories.js';
-import { startSignedIn, useTestDatabase } from './support/testServer.js';
+import { startServerWithClient, useTestDatabase } from './support/testServer.js';
 
 const databaseUrl = useTestDatabase();
 
 // With one connection, a single leaked client makes every later request fail.
-async function startBehindProxy() {
+async function startServerBehindProxy() {
   const proxy = await startDatabaseProxy(databaseUrl);
   const environment = { DATABASE_POOL_SIZE: '1' };
-  return { proxy, ...(await startSignedIn(proxy.databaseUrl, { environment })) };
+  return { proxy, ...(await startServerWithClient(proxy.databaseUrl, { environment })) };
 }
 
 describe('database outage', () => {
-  it('answers 503, never 401, while it lasts', async () => {
-    const { proxy, client } = await startBehindProxy();
+  it('responds with 503, never 401, while it lasts', async () => {
+    const { proxy, client } = await startServerBehindProxy();
     proxy.startOutage();
     expectProblem(await client.request('get', '/health'), 503, 'service_unavailable');
     expectProblem(await client.postSync(), 503, 'service_unavailable');
@@ -26,7 +26,7 @@ describe('database outage', () => {
   });
 
   it('serves requests again afterwards', async () => {
-    const { proxy, client } = await startBehindProxy();
+    const { proxy, client } = await startServerBehindProxy();
     proxy.startOutage();
     await client.postSync().expect(503);
     proxy.recover();
@@ -36,7 +36,7 @@ describe('database outage', () => {
   it.each(['begin', 'insert into sync_rows', 'commit'])(
     'stores nothing and recovers when the connection drops at "%s"',
     async (sqlText) => {
-      const { proxy, client } = await startBehindProxy();
+      const { proxy, client } = await startServerBehindProxy();
       proxy.disconnectOnStatement(sqlText);
       expectProblem(await client.postSync({ events: [createEvent()] }), 503, 'service_unavailable');
       proxy.recover();
@@ -45,7 +45,7 @@ describe('database outage', () => {
   );
 
   it('recovers when PostgreSQL terminates the connection', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     await expect(
       server.database.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
     ).rejects.toThrow();
@@ -53,7 +53,7 @@ describe('database outage', () => {
   });
 
   it('runs the purge job again after a run fails', async () => {
-    const { proxy, server } = await startBehindProxy();
+    const { proxy, server } = await startServerBehindProxy();
     const readLog = () => server.logLines.join('');
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     try {

@@ -1,16 +1,16 @@
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { dropDatabase, generateDatabaseUrl } from '../dev/databaseAdmin.js';
-import { runWithClient } from '../src/database/migrations.js';
+import { generateDatabaseUrl } from '../dev/databaseAdmin.js';
 import { signIn } from './support/apiClient.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
 import { createEvent, createTombstone } from './support/factories.js';
 import { DEV_ENTRY_ARGUMENTS, spawnNode, startServerProcess } from './support/serverProcess.js';
+import { runWithClient } from '../src/database/connection.js';
+import { reserveDatabaseUrl } from './support/testServer.js';
 
 /** The database does not exist yet, so each start also tests its creation. */
 async function startDevServer() {
-  const environment = { DATABASE_URL: generateDatabaseUrl('taproot_test') };
-  onTestFinished(() => dropDatabase(environment.DATABASE_URL));
+  const environment = { DATABASE_URL: reserveDatabaseUrl() };
   const { baseUrl, stop } = await startServerProcess(environment);
   onTestFinished(stop);
   return { baseUrl, environment };

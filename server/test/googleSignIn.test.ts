@@ -77,7 +77,7 @@ describe('POST /auth/google', () => {
     expectProblem(response, 401, 'invalid_id_token');
   });
 
-  it('answers 503 when the key set cannot be fetched', async () => {
+  it('responds with 503 when the key set cannot be fetched', async () => {
     const response = await postIdToken(await signIdToken(), { jwksStatus: 500 });
     expectProblem(response, 503, 'service_unavailable');
   });

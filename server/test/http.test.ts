@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { expectProblem } from './support/assertions.js';
 import { createRecord } from './support/factories.js';
-import { startSignedIn, useTestDatabase } from './support/testServer.js';
+import { startServerWithClient, useTestDatabase } from './support/testServer.js';
 
 const databaseUrl = useTestDatabase();
 
 describe('responses', () => {
   it('carry security headers and forbid caching', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const response = await client.postSync();
     expect(response.get('X-Content-Type-Options')).toBe('nosniff');
     expect(response.get('Strict-Transport-Security')).toContain('max-age=');
@@ -16,14 +16,14 @@ describe('responses', () => {
   });
 
   it('describe an unknown route as a problem', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     expectProblem(await client.request('get', '/unknown'), 404, 'not_found');
   });
 });
 
 describe('logs', () => {
   it('record requests without tokens, emails or notes', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const { accessToken, refreshToken, user } = client.session;
     await client.refresh();
     await client.sync({ records: [createRecord({ note: 'Private note' })] });
@@ -38,7 +38,7 @@ describe('logs', () => {
   });
 
   it('record a failed query without its row, which the response omits too', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     await server.database.execute(
       "alter table sync_rows add constraint forced_failure check (content->>'note' <> 'Secret')",
     );

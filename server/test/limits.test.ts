@@ -5,14 +5,14 @@ import { postSignIn } from './support/apiClient.js';
 import { expectProblem } from './support/assertions.js';
 import { createEvents, createJpeg, createTombstone } from './support/factories.js';
 import { startPurgeScenario } from './support/purgeScenario.js';
-import { startSignedIn, startTestServer, useTestDatabase } from './support/testServer.js';
+import { startServerWithClient, startTestServer, useTestDatabase } from './support/testServer.js';
 
 const databaseUrl = useTestDatabase();
 
 describe('rate limits', () => {
   it('limits one account without affecting another', async () => {
     const environment = { ACCOUNT_REQUESTS_PER_MINUTE: '1' };
-    const { server, client } = await startSignedIn(databaseUrl, { environment });
+    const { server, client } = await startServerWithClient(databaseUrl, { environment });
     await client.sync();
     const response = await client.postSync();
     expectProblem(response, 429, 'rate_limited');
@@ -35,8 +35,8 @@ describe('row storage limit', () => {
   const options = { environment: { ACCOUNT_ROW_STORAGE_MB: '1' } };
   const createLargeBatch = () => createEvents(500, { note: 'a'.repeat(1000) });
 
-  it('refuses the whole request that would exceed it', async () => {
-    const { client } = await startSignedIn(databaseUrl, options);
+  it('rejects the whole request that would exceed it', async () => {
+    const { client } = await startServerWithClient(databaseUrl, options);
     await client.sync({ events: createLargeBatch() });
     const response = await client.postSync({ events: createLargeBatch() });
     expectProblem(response, 413, 'storage_limit_exceeded');
@@ -44,7 +44,7 @@ describe('row storage limit', () => {
   });
 
   it('lets an account over the limit delete rows', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const events = createLargeBatch();
     await client.sync({ events });
     await client.sync({ events: createLargeBatch() });
@@ -73,7 +73,7 @@ describe('photo storage limit', () => {
     return scenario;
   }
 
-  it('refuses another photo', async () => {
+  it('rejects another photo', async () => {
     const { client } = await startWithFullStorage();
     expectProblem(await client.putPhoto(randomUUID(), createJpeg()), 413, 'storage_limit_exceeded');
   });

@@ -5,25 +5,15 @@ import { generateDrizzleJson, generateMigration } from 'drizzle-kit/api';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import {
-  createDatabase,
-  dropDatabase,
-  generateDatabaseUrl,
-  prepareDatabase,
-} from '../dev/databaseAdmin.js';
-import {
-  migrateDatabase,
-  MIGRATIONS_DIRECTORY,
-  runWithClient,
-} from '../src/database/migrations.js';
+import { createDatabase, prepareDatabase } from '../dev/databaseAdmin.js';
+import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../src/database/migrations.js';
 import * as tables from '../src/database/tables.js';
-import { startSignedIn, startTestServer } from './support/testServer.js';
-
-function reserveDatabaseUrl(): string {
-  const databaseUrl = generateDatabaseUrl('taproot_test');
-  onTestFinished(() => dropDatabase(databaseUrl));
-  return databaseUrl;
-}
+import {
+  startServerWithClient,
+  startTestServer,
+  reserveDatabaseUrl,
+} from './support/testServer.js';
+import { runWithClient } from '../src/database/connection.js';
 
 async function readLatestSnapshot(): Promise<unknown> {
   const directory = join(MIGRATIONS_DIRECTORY, 'meta');
@@ -71,7 +61,7 @@ describe('migrations', () => {
   it('can run on several connections at once', async () => {
     const databaseUrl = reserveDatabaseUrl();
     await Promise.all([1, 2, 3].map(() => prepareDatabase(databaseUrl)));
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     expect((await client.postSync()).status).toBe(200);
   });
 });

@@ -26,7 +26,7 @@ const markers = [
   { collection: 'records', id: record.id },
 ];
 
-/** `client` holds the routine, and has not heard that a second device deleted it. */
+/** `client` holds the routine, and has not pulled its deletion by a second device. */
 async function startWithDeletedRoutine() {
   const scenario = await startPurgeScenario(databaseUrl);
   await scenario.client.sync(changes);
@@ -60,7 +60,7 @@ describe('retention', () => {
     expect(rows.map(({ content }) => content)).toEqual([null, null, null]);
   });
 
-  it('erases children that are younger than the tombstone', async () => {
+  it('erases children that are newer than the tombstone', async () => {
     const { client, advanceDays, purgeAfterDays } = await startWithDeletedRoutine();
     await advanceDays(29);
     await client.sync({ records: [createRecord({ occurrenceId: occurrence.id })] });
@@ -118,7 +118,7 @@ describe('retention', () => {
 });
 
 describe('a device that returns after 35 days', () => {
-  it('learns of the deletion', async () => {
+  it('receives the purge markers', async () => {
     const { client } = await startWithPurgedRoutine();
     expect(new Set((await client.sync()).purgedRows)).toEqual(new Set(markers));
   });

@@ -17,7 +17,7 @@ async function uploadAccount(server: TestServer) {
   return { userId: client.session.user.id, ids: batches.flat().map(({ id }) => id) };
 }
 
-async function getReadRowCount(executor: QueryExecutor): Promise<number> {
+async function getTransactionReadCount(executor: QueryExecutor): Promise<number> {
   const { rows } = await executor.execute<{ rowCount: string }>(sql`
     select seq_tup_read + idx_tup_fetch as "rowCount"
     from pg_stat_xact_user_tables where relname = 'sync_rows'
@@ -25,11 +25,14 @@ async function getReadRowCount(executor: QueryExecutor): Promise<number> {
   return Number(rows[0]?.rowCount);
 }
 
-function countRowsRead(database: Database, query: (executor: QueryExecutor) => Promise<unknown>) {
+function countRowsReadByQuery(
+  database: Database,
+  query: (executor: QueryExecutor) => Promise<unknown>,
+) {
   return runTransaction(database, async (transaction) => {
-    const initialCount = await getReadRowCount(transaction);
+    const initialCount = await getTransactionReadCount(transaction);
     await query(transaction);
-    return (await getReadRowCount(transaction)) - initialCount;
+    return (await getTransactionReadCount(transaction)) - initialCount;
   });
 }
 
@@ -43,10 +46,12 @@ describe.each(['missing', 'outdated', 'current'])('with %s planner statistics', 
     if (statistics === 'current') await database.execute('analyze sync_rows');
 
     const range = { userId, afterMs: 0, throughMs: Number.MAX_SAFE_INTEGER };
-    const lookupRowCount = await countRowsRead(database, (executor) =>
+    const lookupRowCount = await countRowsReadByQuery(database, (executor) =>
       findRowsByIds(executor, userId, ids.slice(0, 500)),
     );
-    const pageRowCount = await countRowsRead(database, (executor) => pullPage(executor, range));
+    const pageRowCount = await countRowsReadByQuery(database, (executor) =>
+      pullPage(executor, range),
+    );
 
     expect(lookupRowCount).toBe(500);
     // A pull reads its 2,000 rows twice, and the planner reads a few to find index bounds.

@@ -11,13 +11,13 @@ import {
   EARLIER_TIME,
   LATER_TIME,
 } from './support/factories.js';
-import { startSignedIn, useTestDatabase } from './support/testServer.js';
+import { startServerWithClient, useTestDatabase } from './support/testServer.js';
 
 const databaseUrl = useTestDatabase();
 
 describe('merge', () => {
   it('delivers every collection to another device unchanged', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const previousSchedules = [
       { endDate: '2020-03-01', repeatType: 'weekdays' as const, weekdays: [0, 6], active: false },
     ];
@@ -33,7 +33,7 @@ describe('merge', () => {
   });
 
   it('stores neither isRestore nor unknown fields', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const record = createRecord();
     await client.sync({
       records: [{ ...record, isRestore: true, photoLocalUri: 'file:///a.jpg' }],
@@ -42,7 +42,7 @@ describe('merge', () => {
   });
 
   it('replaces a row with a later version', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const event = createEvent();
     const laterEvent = { ...event, title: 'Edited', updatedAt: LATER_TIME };
     await client.sync({ events: [event] });
@@ -54,7 +54,7 @@ describe('merge', () => {
     ['an earlier', EARLIER_TIME],
     ['an equal', DEFAULT_TIME],
   ])('keeps and returns the stored row for %s updatedAt', async (_name, updatedAt) => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const event = createEvent();
     await client.sync({ events: [event] });
     const response = await client.sync({ events: [{ ...event, title: 'Edited', updatedAt }] });
@@ -63,7 +63,7 @@ describe('merge', () => {
   });
 
   it('keeps the latest of several versions in one request', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const event = createEvent();
     const laterEvent = { ...event, title: 'Edited', updatedAt: LATER_TIME };
     await client.sync({ events: [event, laterEvent, event] });
@@ -71,7 +71,7 @@ describe('merge', () => {
   });
 
   it('keeps rows of different collections that share an ID', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const event = createEvent();
     const changes = { events: [event], routines: [createRoutine({ id: event.id })] };
     await client.sync(changes);
@@ -79,7 +79,7 @@ describe('merge', () => {
   });
 
   it('replaces an occurrence tombstone with a later completion', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const occurrence = createOccurrence({ updatedAt: server.clock.formatTime() });
     await client.sync({ occurrences: [createTombstone(occurrence)] });
     await client.sync({ occurrences: [occurrence] });
@@ -89,21 +89,21 @@ describe('merge', () => {
 
 describe('clock skew', () => {
   it('keeps an updatedAt that is 5 minutes ahead', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const event = createEvent({ updatedAt: server.clock.formatTime(5 * MINUTE_MS) });
     await client.sync({ events: [event] });
     expect((await client.pullFromStart()).changes.events).toEqual([event]);
   });
 
   it('clamps a later updatedAt to now and returns the stored row', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const event = createEvent({ updatedAt: server.clock.formatTime(5 * MINUTE_MS + 1) });
     const response = await client.sync({ events: [event] });
     expect(response.changes.events).toEqual([{ ...event, updatedAt: server.clock.formatTime() }]);
   });
 
   it("reports the server's clock", async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     expect((await client.sync()).serverClockTime).toBe(server.clock.formatTime());
   });
 });
@@ -113,7 +113,7 @@ describe('retry after a lost response', () => {
     ['an ordinary', 0],
     ['a clamped', DAY_MS],
   ])('changes nothing for %s row', async (_name, skewMs) => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const changes = { events: [createEvent({ updatedAt: server.clock.formatTime(skewMs) })] };
     await client.postSync(changes).expect(200);
     const { serverTime, changes: storedChanges } = await client.pullFromStart();
@@ -125,7 +125,7 @@ describe('retry after a lost response', () => {
   });
 
   it('does not let a clamped row overwrite an edit made in between', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const event = createEvent({ updatedAt: server.clock.formatTime(DAY_MS) });
     await client.postSync({ events: [event] }).expect(200);
     server.clock.advance(MINUTE_MS);

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../src/time.js';
 import type { ApiClient } from './support/apiClient.js';
 import { createEvent, createEvents, EARLIER_TIME } from './support/factories.js';
-import { startSignedIn, useTestDatabase } from './support/testServer.js';
+import { startServerWithClient, useTestDatabase } from './support/testServer.js';
 
 const databaseUrl = useTestDatabase();
 
@@ -19,7 +19,7 @@ async function pullPageSizes(client: ApiClient): Promise<number[]> {
 
 describe('cursor', () => {
   it('delivers an old edit that was uploaded after the last pull', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await client.sync({ events: [createEvent()] });
     const oldEdit = createEvent({ updatedAt: EARLIER_TIME });
     await client.createSecondDevice().sync({ events: [oldEdit] });
@@ -27,7 +27,7 @@ describe('cursor', () => {
   });
 
   it("delivers a row written after the server's clock moved backward", async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     await client.sync({ events: [createEvent()] });
     server.clock.advance(-10 * MINUTE_MS);
     const event = createEvent();
@@ -36,13 +36,13 @@ describe('cursor', () => {
   });
 
   it('does not return accepted rows to the device that pushed them', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     expect((await client.sync({ events: [createEvent()] })).changes.events).toEqual([]);
     expect((await client.sync()).changes.events).toEqual([]);
   });
 
   it('lists a row once when it is both pulled and the winner of a conflict', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const event = createEvent();
     await client.createSecondDevice().sync({ events: [event] });
     const response = await client.sync({ events: [{ ...event, updatedAt: EARLIER_TIME }] });
@@ -52,31 +52,31 @@ describe('cursor', () => {
 
 describe('pagination', () => {
   it('ends a page after 2,000 rows', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await pushBatches(client, [500, 500, 500, 500, 1]);
     expect(await pullPageSizes(client)).toEqual([2000, 1]);
   });
 
   it('does not set hasMore when exactly one page remains', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await pushBatches(client, [500, 500, 500, 500]);
     expect(await pullPageSizes(client)).toEqual([2000]);
   });
 
   it('never splits the rows of one push', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await pushBatches(client, [450, 450, 450, 450, 450, 450]);
     expect(await pullPageSizes(client)).toEqual([2250, 450]);
   });
 
   it('ends a page of long notes after 2 MB', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await pushBatches(client, [400, 400, 400], '물'.repeat(1000));
     expect(await pullPageSizes(client)).toEqual([800, 400]);
   });
 
   it('skips no page when the request also pushes', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await pushBatches(client, [500, 500, 500, 500, 7]);
     await client.sync({ events: [createEvent()] });
     expect(await pullPageSizes(client)).toEqual([8]);

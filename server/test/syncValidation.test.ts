@@ -10,7 +10,7 @@ import {
   createRecord,
   createRoutine,
 } from './support/factories.js';
-import { startSignedIn, useTestDatabase } from './support/testServer.js';
+import { startServerWithClient, useTestDatabase } from './support/testServer.js';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 
@@ -18,7 +18,7 @@ const databaseUrl = useTestDatabase();
 
 describe('row validation', () => {
   it('rejects only the invalid row among 499 valid ones', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const invalidEvent = createEvent({ date: '2027-02-30' });
     const events = createEvents(499).toSpliced(250, 0, invalidEvent);
 
@@ -51,13 +51,13 @@ describe('row validation', () => {
     ['an ID that is not a UUID', 'events', createEvent({ id: '42' }), 'id'],
     ['an unknown status', 'occurrences', { ...createOccurrence(), status: 'late' }, 'status'],
   ])('rejects %s and names the field', async (_name, collection, row, expectedField) => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const { rejectedRows } = await client.sync({ [collection]: [row] });
     expect(rejectedRows.map(({ detail }) => detail?.split(':')[0])).toEqual([expectedField]);
   });
 
   it('reports a null ID for rows that have none', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const { rejectedRows } = await client.sync({ events: [null, 'text', { id: 7 }] });
     expect(rejectedRows.map(({ id }) => id)).toEqual([null, null, null]);
   });
@@ -71,13 +71,13 @@ describe('row validation', () => {
     ['the year 0', 'events', createEvent({ updatedAt: '0000-01-01T00:00:00.000Z' })],
     ['a photo that is not uploaded yet', 'records', createRecord({ photoRemoteKey: randomUUID() })],
   ])('stores %s', async (_name, collection, row) => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await client.sync({ [collection]: [row] });
     expect((await client.pullFromStart()).changes[collection]).toEqual([row]);
   });
 
   it('adds milliseconds to a timestamp that has none', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await client.sync({ events: [createEvent({ updatedAt: '2020-03-01T08:00:00Z' })] });
     const { changes } = await client.pullFromStart();
     expect(changes.events[0]?.updatedAt).toBe('2020-03-01T08:00:00.000Z');
@@ -85,8 +85,8 @@ describe('row validation', () => {
 });
 
 describe('request validation', () => {
-  it('refuses 501 rows and stores none', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+  it('rejects 501 rows and stores none', async () => {
+    const { client } = await startServerWithClient(databaseUrl);
     const response = await client.postSync({
       events: createEvents(500),
       records: [createRecord()],
@@ -95,8 +95,8 @@ describe('request validation', () => {
     expect((await client.pullFromStart()).changes.events).toEqual([]);
   });
 
-  it('refuses a body over 2 MB', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+  it('rejects a body over 2 MB', async () => {
+    const { client } = await startServerWithClient(databaseUrl);
     const response = await client.postSync({
       events: createEvents(1, { note: 'a'.repeat(2 ** 21) }),
     });
@@ -104,9 +104,9 @@ describe('request validation', () => {
   });
 
   it.each(['/sync', '/auth/google', '/auth/refresh', '/auth/logout'])(
-    'refuses malformed JSON on %s',
+    'rejects malformed JSON on %s',
     async (path) => {
-      const { client } = await startSignedIn(databaseUrl);
+      const { client } = await startServerWithClient(databaseUrl);
       const response = await client.request('post', path).type('json').send('{"since":');
       expectProblem(response, 400, 'malformed_json');
     },
@@ -118,19 +118,19 @@ describe('request validation', () => {
     ['a collection that is not an array', { since: null, changes: { events: {} } }],
     ['an unknown collection', { since: null, changes: { settings: [] } }],
     ['an array', []],
-  ])('refuses a body with %s', async (_name, body) => {
-    const { client } = await startSignedIn(databaseUrl);
+  ])('rejects a body with %s', async (_name, body) => {
+    const { client } = await startServerWithClient(databaseUrl);
     expectProblem(await client.request('post', '/sync').send(body), 400, 'invalid_request');
   });
 
-  it.each(['text/plain', 'application/json; charset=latin1'])('refuses %s', async (type) => {
-    const { client } = await startSignedIn(databaseUrl);
+  it.each(['text/plain', 'application/json; charset=latin1'])('rejects %s', async (type) => {
+    const { client } = await startServerWithClient(databaseUrl);
     const response = await client.request('post', '/sync').type(type).send('{}');
     expectProblem(response, 415, 'unsupported_media_type');
   });
 
-  it('refuses a body that is not the gzip data it claims to be', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+  it('rejects a body that is not the gzip data it claims to be', async () => {
+    const { client } = await startServerWithClient(databaseUrl);
     const response = await client.postSync().set('Content-Encoding', 'gzip');
     expectProblem(response, 400, 'invalid_request');
   });

@@ -5,7 +5,7 @@ import { refreshTokens } from '../src/database/tables.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../src/time.js';
 import { ApiClient } from './support/apiClient.js';
 import { expectProblem } from './support/assertions.js';
-import { startSignedIn, startTestServer, useTestDatabase } from './support/testServer.js';
+import { startServerWithClient, startTestServer, useTestDatabase } from './support/testServer.js';
 
 const databaseUrl = useTestDatabase();
 
@@ -25,7 +25,7 @@ describe('access token', () => {
   });
 
   it('expires after one hour', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     server.clock.advance(59 * MINUTE_MS);
     await client.postSync().expect(200);
     server.clock.advance(MINUTE_MS);
@@ -33,7 +33,7 @@ describe('access token', () => {
   });
 
   it('is rejected when another secret signed it', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     const environment = { JWT_SECRET: 'x'.repeat(32) };
     const { baseUrl } = await startTestServer(databaseUrl, { environment });
     expectProblem(await client.createSecondDevice(baseUrl).postSync(), 401, 'invalid_access_token');
@@ -42,7 +42,7 @@ describe('access token', () => {
 
 describe('refresh token', () => {
   it('yields a working access token', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     server.clock.advance(2 * HOUR_MS);
     const { accessToken } = refreshResponseSchema.parse((await client.refresh()).body);
     const refreshedClient = new ApiClient(server.baseUrl, { ...client.session, accessToken });
@@ -50,13 +50,13 @@ describe('refresh token', () => {
   });
 
   it('expires after 180 days without use', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     server.clock.advance(180 * DAY_MS);
     expectProblem(await client.refresh(), 401, 'invalid_refresh_token');
   });
 
   it('restarts its lifetime on each use', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     server.clock.advance(179 * DAY_MS);
     await client.refresh().expect(200);
     server.clock.advance(179 * DAY_MS);
@@ -64,7 +64,7 @@ describe('refresh token', () => {
   });
 
   it('is revoked by logout on that device only', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const otherDevice = await server.signIn(client.session.user.email);
     await postLogout(client).expect(204);
     expectProblem(await client.refresh(), 401, 'invalid_refresh_token');
@@ -72,7 +72,7 @@ describe('refresh token', () => {
   });
 
   it('can be revoked twice', async () => {
-    const { client } = await startSignedIn(databaseUrl);
+    const { client } = await startServerWithClient(databaseUrl);
     await postLogout(client);
     expect((await postLogout(client)).status).toBe(204);
   });
@@ -87,7 +87,7 @@ describe('refresh token', () => {
   );
 
   it('is stored only as a hash', async () => {
-    const { server, client } = await startSignedIn(databaseUrl);
+    const { server, client } = await startServerWithClient(databaseUrl);
     const storedText = JSON.stringify(await server.database.select().from(refreshTokens));
     const [userId, secret] = client.session.refreshToken.split('.');
     expect(storedText).toContain(userId);

@@ -2,6 +2,8 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+const CONNECTION_TIMEOUT_MS = 10_000;
+
 /** Runs queries, inside or outside a transaction. */
 export type QueryExecutor = Pick<
   NodePgDatabase,
@@ -19,7 +21,7 @@ export function openDatabase({ url, poolSize }: DatabaseOptions, logger: Logger)
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: 60_000,
     // Releases the user's row lock if this process stalls in a transaction.
     idle_in_transaction_session_timeout: 30_000,
@@ -51,5 +53,22 @@ export async function runTransaction<Result>(
     return await drizzle(client).transaction(operation);
   } finally {
     client.release();
+  }
+}
+
+/** Runs `operation` on a dedicated connection, which is closed afterwards. */
+export async function runWithClient<Result>(
+  databaseUrl: string,
+  operation: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    return await operation(client);
+  } finally {
+    await client.end();
   }
 }

@@ -3,7 +3,7 @@ import type { Dependencies } from '../dependencies.js';
 import { ProblemError } from '../http/problem.js';
 import type { HealthResponse } from './schemas.js';
 
-// The client-side timeout covers a database that keeps the connection open without answering.
+// The client-side timeout covers a database that keeps the connection open without responding.
 const HEALTH_QUERY = { text: 'select 1', query_timeout: 5000 };
 
 export function createHealthRouter({ database }: Dependencies): Router {

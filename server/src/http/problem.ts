@@ -30,7 +30,7 @@ export const problemSchema = z
   })
   .meta({ id: 'Problem', description: 'RFC 9457 problem details. Clients branch on `code`.' });
 
-export type Problem = z.infer<typeof problemSchema>;
+type Problem = z.infer<typeof problemSchema>;
 
 /** An error that the error handler sends to the client. `message` becomes `detail`. */
 export class ProblemError extends Error {

@@ -30,7 +30,7 @@ export function createPhotoRouter({ config, database, clock }: Dependencies): Ro
     await runTransaction(database, async (transaction) => {
       const account = requireAccount(await lockAccount(transaction, userId));
       const addedBytes = data.length - (await getPhotoByteLength(transaction, userId, key));
-      checkStorageLimit(account.photoBytes, addedBytes, config.limits.maxPhotoBytes);
+      checkStorageLimit(account.photoBytes, addedBytes, config.limits.maxPhotoStorageBytes);
       await upsertPhoto(transaction, {
         userId,
         key,

@@ -14,13 +14,13 @@ export const RETENTION_MS = 30 * DAY_MS;
 
 export type PurgeDependencies = Pick<Dependencies, 'database' | 'clock' | 'logger'>;
 
-export interface PurgeOptions {
+interface PurgeOptions {
   retentionMs?: number;
   /** Stops the job before the next account. */
   signal?: AbortSignal;
 }
 
-export interface PurgeSummary {
+interface PurgeSummary {
   rowCount: number;
   photoCount: number;
   failedAccountCount: number;
@@ -37,7 +37,7 @@ async function purgeAccount(
   await disableNestedLoops(transaction);
 
   const serverUpdatedAtMs = calculateNextServerUpdatedAtMs(account, nowMs);
-  // Each generation exposes the next: routines, then occurrences, then records.
+  // Purging one generation makes its children purgeable: routines, then occurrences, then records.
   const generations = [];
   do {
     generations.push(

@@ -1,9 +1,9 @@
 import type { QueryExecutor } from '../database/connection.js';
 import { PAGE_TARGET_BYTES, PAGE_TARGET_ROW_COUNT } from '../limits.js';
 import { listRowsInRange, summarizeWrites, type PullRange } from './queries.js';
-import type { OutgoingRow } from './storedRow.js';
+import type { OutgoingRow } from './outgoingRow.js';
 
-export interface Page {
+interface Page {
   rows: OutgoingRow[];
   endMs: number;
   hasMore: boolean;

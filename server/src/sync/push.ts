@@ -15,7 +15,7 @@ import { buildUpsertStatement, findRowsByIds } from './queries.js';
 import type { StoredRow } from './storedRow.js';
 import type { PushedRow } from './validateChanges.js';
 
-export interface PushResult {
+interface PushResult {
   /** The account's `serverUpdatedAtMs` before the push. */
   previousCursorMs: number;
   /** The account's `serverUpdatedAtMs` after the push. */
@@ -60,7 +60,7 @@ export async function pushRows(
     if (writes.length === 0) return createUnchangedResult(account, corrections);
 
     const addedBytes = sumAddedBytes(writes);
-    checkStorageLimit(account.rowBytes, addedBytes, config.limits.maxRowBytes);
+    checkStorageLimit(account.rowBytes, addedBytes, config.limits.maxRowStorageBytes);
 
     const serverUpdatedAtMs = calculateNextServerUpdatedAtMs(account, nowMs);
     const rows = writes.map(({ row }) => row);

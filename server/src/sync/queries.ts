@@ -2,7 +2,8 @@ import { and, count, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/connection.js';
 import { syncRows } from '../database/tables.js';
 import { COLLECTIONS } from './rowSchemas.js';
-import type { CommittedRow, OutgoingRow, StoredRow } from './storedRow.js';
+import type { CommittedRow, StoredRow } from './storedRow.js';
+import type { OutgoingRow } from './outgoingRow.js';
 
 /** The rows of one user with `afterMs` < `serverUpdatedAtMs` <= `throughMs`. */
 export interface PullRange {
@@ -108,6 +109,7 @@ export async function listRowsInRange(
   executor: QueryExecutor,
   range: PullRange,
 ): Promise<OutgoingRow[]> {
+  // `execute` needs an index signature, which a mapped type has implicitly and an interface lacks.
   const { rows } = await executor.execute<Pick<OutgoingRow, keyof OutgoingRow>>(sql`
     select collection, id, content::text as "contentJson" from sync_rows where ${matchRange(range)}
   `);

@@ -7,8 +7,8 @@ import { pullPage } from './pull.js';
 import { pushRows } from './push.js';
 import { syncEnvelopeSchema } from './schemas.js';
 import { serializeResponse } from './serializeResponse.js';
-import { addCorrections } from './storedRow.js';
 import { validateChanges } from './validateChanges.js';
+import { addCorrections } from './outgoingRow.js';
 
 export function createSyncRouter(dependencies: Dependencies): Router {
   const { database, clock } = dependencies;

@@ -53,7 +53,6 @@ export const syncResponseSchema = z
   })
   .meta({ id: 'SyncResponse' });
 
-export type Changes = z.infer<typeof changesSchema>;
 export type RejectedRow = z.infer<typeof rejectedRowSchema>;
 export type PurgedRow = z.infer<typeof purgedRowSchema>;
 export type SyncEnvelope = z.infer<typeof syncEnvelopeSchema>;

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from './rowSchemas.js';
 import type { PurgedRow, SyncResponse } from './schemas.js';
-import type { OutgoingRow } from './storedRow.js';
+import type { OutgoingRow } from './outgoingRow.js';
 
 type ResponseFields = Omit<SyncResponse, 'changes' | 'purgedRows'>;
 

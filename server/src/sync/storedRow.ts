@@ -5,13 +5,6 @@ export type StoredRow = Omit<typeof syncRows.$inferSelect, 'userId' | 'serverUpd
 
 export type CommittedRow = StoredRow & { serverUpdatedAtMs: number };
 
-export interface OutgoingRow {
-  collection: Collection;
-  id: string;
-  /** Null for a purged row. */
-  contentJson: string | null;
-}
-
 export function formatRowKey(collection: Collection, id: string): string {
   return `${collection}/${id}`;
 }
@@ -37,15 +30,4 @@ export function createStoredRow(
     updatedAtMs: Date.parse(content.updatedAt),
     clampedFromMs,
   };
-}
-
-/** Adds `corrections` to `pulledRows`, replacing the rows that are in both. */
-export function addCorrections(pulledRows: OutgoingRow[], corrections: StoredRow[]): OutgoingRow[] {
-  if (corrections.length === 0) return pulledRows;
-  const rowsByKey = new Map(pulledRows.map((row) => [formatRowKey(row.collection, row.id), row]));
-  for (const { collection, id, content } of corrections) {
-    const contentJson = content && JSON.stringify(content);
-    rowsByKey.set(formatRowKey(collection, id), { collection, id, contentJson });
-  }
-  return [...rowsByKey.values()];
 }

@@ -1,11 +1,11 @@
 import { purgeExpiredData } from '../../src/purge/job.js';
 import { refreshResponseSchema } from '../../src/auth/schemas.js';
 import { DAY_MS } from '../../src/time.js';
-import { startSignedIn } from './testServer.js';
+import { startServerWithClient } from './testServer.js';
 
 /** A signed-in client, with functions that advance time and keep its access token valid. */
-export async function startPurgeScenario(...parameters: Parameters<typeof startSignedIn>) {
-  const { server, client } = await startSignedIn(...parameters);
+export async function startPurgeScenario(...parameters: Parameters<typeof startServerWithClient>) {
+  const { server, client } = await startServerWithClient(...parameters);
 
   async function advanceDays(dayCount: number): Promise<void> {
     server.clock.advance(dayCount * DAY_MS);

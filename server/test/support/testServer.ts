@@ -6,8 +6,7 @@ import { StubIdTokenVerifier } from '../../dev/stubIdTokenVerifier.js';
 import { createApp } from '../../src/app.js';
 import type { IdTokenVerifier } from '../../src/auth/idTokenVerifier.js';
 import type { Environment } from '../../src/config.js';
-import { openDatabase } from '../../src/database/connection.js';
-import { runWithClient } from '../../src/database/migrations.js';
+import { openDatabase, runWithClient } from '../../src/database/connection.js';
 import { createLogger } from '../../src/logger.js';
 import { signIn } from './apiClient.js';
 import { FakeClock } from './fakeClock.js';
@@ -19,6 +18,13 @@ export function useTestDatabase(): string {
   beforeAll(() => prepareDatabase(databaseUrl));
   beforeEach(() => runWithClient(databaseUrl, (client) => client.query('delete from users')));
   afterAll(() => dropDatabase(databaseUrl));
+  return databaseUrl;
+}
+
+/** The URL of a database that does not exist yet, and is dropped when the current test ends. */
+export function reserveDatabaseUrl(): string {
+  const databaseUrl = generateDatabaseUrl('taproot_test');
+  onTestFinished(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }
 
@@ -44,7 +50,7 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-export async function startSignedIn(databaseUrl: string, options?: TestServerOptions) {
+export async function startServerWithClient(databaseUrl: string, options?: TestServerOptions) {
   const server = await startTestServer(databaseUrl, options);
   return { server, client: await server.signIn() };
 }
