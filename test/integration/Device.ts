@@ -1,19 +1,18 @@
 import { listJournalEntries } from '@Database/journalRepository';
-import { countPhotoUploads } from '@Database/photoUploadRepository';
-import { countDirtyRows } from '@Database/syncQueueRepository';
 import { createTestCredential } from '@Dev/testLogin';
 import { getLocalDate } from '@Domain/dates';
 import { purgeLocalData } from '@Services/Sync/localPurge';
+import { countUnsentChanges } from '@Store/Account/accountQueries';
 import { getRuntime, type Runtime } from '@Store/runtime';
-import { COLLECTIONS, type DateString, type EntityCollections } from '@Types/entities';
+import type { DateString, EntityCollections } from '@Types/entities';
 import type { JournalEntry } from '@Types/journal';
 import type { AxiosAdapter } from 'axios';
 
 import type { Interceptor } from '../fakes/FakeNetwork';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
-import { readRows } from '../support/testRuntime';
+import { signInAndSync } from '../support/account';
+import { readAllRows } from '../support/backupFiles';
 
-export const DAY_MS = 86_400_000;
 const MAX_JOURNAL_ENTRY_COUNT = 10_000;
 const MAX_SYNC_ROUND_COUNT = 6;
 
@@ -42,12 +41,9 @@ export class Device {
     return getLocalDate(this.services.clock.getNow());
   }
 
-  /** Merges any local data into the account, and resolves after the first sync. */
   async signIn(email: string): Promise<void> {
     this.services.googleSignIn.requestCredential.mockResolvedValue(createTestCredential(email));
-    const result = await this.runtime.account.signIn();
-    if (result.status === 'choiceRequired') await result.pending.merge();
-    await this.sync();
+    await signInAndSync(this.runtime);
   }
 
   sync(): Promise<void> {
@@ -80,15 +76,12 @@ export class Device {
   }
 
   /** Rows and photos that the server has not accepted. */
-  async countUnsentItems(): Promise<number> {
-    const { database } = this.runtime;
-    const counts = [await database.read(countDirtyRows), await database.read(countPhotoUploads)];
-    return counts.reduce((sum, { queuedCount, failedCount }) => sum + queuedCount + failedCount, 0);
+  countUnsentItems(): Promise<number> {
+    return countUnsentChanges(this.runtime);
   }
 
-  async readCollections(): Promise<EntityCollections> {
-    const entries = COLLECTIONS.map(async (name) => [name, await readRows(this.runtime, name)]);
-    return Object.fromEntries(await Promise.all(entries)) as EntityCollections;
+  readCollections(): Promise<EntityCollections> {
+    return readAllRows(this.runtime);
   }
 
   readJournal(): Promise<JournalEntry[]> {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@Constants/time';
 import { createTestCredential } from '@Dev/testLogin';
 import { addDays } from '@Domain/dates';
 import { getMakeupKey } from '@Domain/missedDays';
@@ -10,6 +11,7 @@ import { deleteRoutine, updateRoutine } from '@Store/routineActions';
 import type { CompletionRecord, EntityCollections, OccurrenceKey } from '@Types/entities';
 
 import { loseResponse, respondWith } from '../fakes/FakeNetwork';
+import { createTask } from '../support/backupFiles';
 import { createEvent, createRoutine } from '../support/factories';
 import { insertRows, readRows } from '../support/testRuntime';
 import {
@@ -19,7 +21,7 @@ import {
   generateEmail,
   startRealBackend,
 } from './backends';
-import { DAY_MS, Device, syncUntilIdle } from './Device';
+import { Device, syncUntilIdle } from './Device';
 
 let backend: Backend;
 let email: string;
@@ -50,7 +52,7 @@ beforeEach(async () => {
   await second.signIn(email);
 });
 
-const syncBoth = () => syncUntilIdle([first, second]);
+const syncBothDevices = () => syncUntilIdle([first, second]);
 
 function writeNote(
   { runtime }: Device,
@@ -63,18 +65,17 @@ function writeNote(
 }
 
 function restoreRows({ runtime }: Device, rows: EntityCollections) {
-  const task = { signal: new AbortController().signal, onProgress: jest.fn() };
-  return runtime.database.write((transaction) => applyMerge(transaction, rows, task));
+  return runtime.database.write((transaction) => applyMerge(transaction, rows, createTask()));
 }
 
 async function expectNotesAfterSync(expectedNotes: string[]): Promise<void> {
-  await syncBoth();
+  await syncBothDevices();
   expect(await second.readCollections()).toEqual(await first.readCollections());
   expect((await second.readJournal()).map(({ note }) => note).sort()).toEqual(expectedNotes);
 }
 
 describe('concurrent edits of one occurrence', () => {
-  test('two completions become one occurrence that keeps the note', async () => {
+  it('two completions become one occurrence that keeps the note', async () => {
     await writeNote(first, key, await completeOccurrence(first.runtime, key), 'A');
     await completeOccurrence(second.runtime, key);
 
@@ -82,19 +83,19 @@ describe('concurrent edits of one occurrence', () => {
     expect(await readRows(second.runtime, 'occurrences')).toMatchObject([{ status: 'done' }]);
   });
 
-  test('a later prompt does not override a completion', async () => {
+  it('a later prompt does not override a completion', async () => {
     await completeOccurrence(first.runtime, key);
     await markPrompted(second.runtime, key);
     await second.sync();
 
-    await syncBoth();
+    await syncBothDevices();
 
     expect(await readRows(second.runtime, 'occurrences')).toMatchObject([{ status: 'done' }]);
   });
 
-  test('each device keeps its first note on a shared completion', async () => {
+  it('each device keeps its first note on a shared completion', async () => {
     const record = await completeOccurrence(first.runtime, key);
-    await syncBoth();
+    await syncBothDevices();
 
     await writeNote(first, key, record, 'A');
     await writeNote(second, key, record, 'B');
@@ -102,9 +103,9 @@ describe('concurrent edits of one occurrence', () => {
     await expectNotesAfterSync(['A', 'B']);
   });
 
-  test('an undo keeps a note that its device has never shown', async () => {
+  it('an undo keeps a note that its device has never shown', async () => {
     const record = await completeOccurrence(first.runtime, key);
-    await syncBoth();
+    await syncBothDevices();
 
     await writeNote(first, key, record, 'A');
     await undoCompletion(second.runtime, key);
@@ -128,14 +129,14 @@ describe.each([
   beforeEach(async () => {
     makeupKey = getMakeupKey(key, first.getToday());
     await moveOccurrence(first.runtime, key, makeupKey.date);
-    await syncBoth();
+    await syncBothDevices();
   });
 
-  test("keeps another device's completion of the makeup", async () => {
+  it("keeps another device's completion of the makeup", async () => {
     await completeOccurrence(first.runtime, makeupKey);
     await deleteMakeup(second);
 
-    await syncBoth();
+    await syncBothDevices();
 
     const makeups = (await readRows(second.runtime, 'occurrences')).filter(
       ({ isMakeup }) => isMakeup,
@@ -143,14 +144,14 @@ describe.each([
     expect(makeups).toMatchObject([{ status: 'done', deleted: false }]);
   });
 
-  test("keeps another device's note on the pending makeup", async () => {
+  it("keeps another device's note on the pending makeup", async () => {
     await writeNote(first, makeupKey, null, 'A');
     await deleteMakeup(second);
 
     await expectNotesAfterSync(['A']);
   });
 
-  test("keeps the device's own note on the pending makeup", async () => {
+  it("keeps the device's own note on the pending makeup", async () => {
     await writeNote(first, makeupKey, null, 'A');
 
     await deleteMakeup(first);
@@ -159,7 +160,7 @@ describe.each([
   });
 });
 
-test('a pull of several pages survives a lost response, a restart and an edit', async () => {
+it('a pull of several pages survives a lost response, a restart and an edit', async () => {
   await insertRows(first.runtime, { events: Array.from({ length: 2600 }, () => createEvent()) });
   await first.sync();
   second.services.network.intercept('POST /sync', (forward) => forward());
@@ -174,7 +175,7 @@ test('a pull of several pages survives a lost response, a restart and an edit', 
   expect(await readRows(second.runtime, 'events')).toHaveLength(2600);
 });
 
-test.each([
+it.each([
   ['merge', ['Local', 'Other account']],
   ['discard', ['Other account']],
 ] as const)(
@@ -209,30 +210,30 @@ describe('after the server has purged a routine', () => {
 
   beforeEach(async () => {
     await writeNote(first, key, null, 'A');
-    await syncBoth();
+    await syncBothDevices();
     backupRows = await first.readCollections();
     await deleteRoutine(first.runtime, key.routineId);
     await first.sync();
     await backend.purge(email);
   });
 
-  test('an edit from a device that was offline does not restore it', async () => {
+  it('an edit from a device that was offline does not restore it', async () => {
     await updateRoutine(second.runtime, key.routineId, { name: 'Renamed' });
 
-    await syncBoth();
+    await syncBothDevices();
 
     expect(await first.readCollections()).toEqual(createChanges());
     expect(await second.readCollections()).toEqual(createChanges());
   });
 
-  test('a backup restores it with its note', async () => {
+  it('a backup restores it with its note', async () => {
     await restoreRows(first, backupRows);
 
     await expectNotesAfterSync(['A']);
   });
 });
 
-test('a restore undoes the deletion of a row whose `updatedAt` the server has clamped', async () => {
+it('a restore undoes the deletion of a row whose `updatedAt` the server has clamped', async () => {
   const event = createEvent();
   first.clockSkewMs = DAY_MS;
   await insertRows(first.runtime, { events: [event] });
@@ -245,7 +246,7 @@ test('a restore undoes the deletion of a row whose `updatedAt` the server has cl
   first.services.network.intercept('POST /sync', (forward) => forward(), 10);
   first.services.network.intercept('POST /sync', respondWith(429));
 
-  await syncBoth();
+  await syncBothDevices();
 
   expect(await readRows(second.runtime, 'events')).toMatchObject([{ deleted: false }]);
 });

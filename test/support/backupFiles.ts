@@ -1,6 +1,7 @@
 import { FileError, type FileProblem } from '@Services/Backup/fileError';
 import type { Task } from '@Services/Backup/task';
 import { createByteSource } from '@Services/Backup/zipReader';
+import type { ActionContext } from '@Services/services';
 import { exportData } from '@Store/Backup/exportActions';
 import { applyRestore, planRestore, type RestorePlan } from '@Store/Backup/restoreActions';
 import type { EntityCollections } from '@Types/entities';
@@ -61,7 +62,7 @@ export async function restoreFromBytes(runtime: TestRuntime, bytes: Uint8Array) 
   return applyRestore(runtime, await planRestoreFromBytes(runtime, bytes), createTask());
 }
 
-export async function readAllRows(runtime: TestRuntime): Promise<EntityCollections> {
+export async function readAllRows(runtime: ActionContext): Promise<EntityCollections> {
   return {
     categories: await readRows(runtime, 'categories'),
     routines: await readRows(runtime, 'routines'),

@@ -14,7 +14,7 @@ const NODE_ARGUMENTS = ['--import', 'tsx'];
 const STARTUP_TIMEOUT_MS = 50_000;
 const REQUESTS_PER_MINUTE = '1000000';
 
-export interface RealServer {
+interface RealServer {
   baseUrl: string;
   /** Runs the purge job for every account, as if each retention period had ended. */
   purge(): Promise<void>;

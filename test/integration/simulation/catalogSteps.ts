@@ -1,4 +1,5 @@
 import { addDays } from '@Domain/dates';
+import type { RoutinePatch } from '@Domain/inputSchemas';
 import { addCategory, deleteCategory, moveCategory, updateCategory } from '@Store/categoryActions';
 import { addEvent, deleteEvent, updateEvent } from '@Store/eventActions';
 import { addRoutine, deleteRoutine, moveRoutine, updateRoutine } from '@Store/routineActions';
@@ -42,7 +43,7 @@ const editRoutine: Step = async (simulation, device) => {
   const routine = await sampleLiveRow(simulation, device, 'routines');
   if (!routine) return;
   const { random } = simulation;
-  const patch = sampleItem<Parameters<typeof updateRoutine>[2]>(random, [
+  const patch = sampleItem<RoutinePatch>(random, [
     { name: generateText(simulation, 'routine') },
     { reminderTime: `0${random.getInteger(10)}:30` },
     { repeatType: 'weekdays', weekdays: [random.getInteger(3), 3 + random.getInteger(4)] },

@@ -1,10 +1,11 @@
+import { DAY_MS } from '@Constants/time';
 import { createRandom } from '@Dev/seeds/random';
 import { indexById } from '@Domain/arrays';
 import { createApiClient } from '@Services/Api/apiClient';
 import { COLLECTIONS, type SyncedEntity } from '@Types/entities';
 
 import { type Backend, createChanges, generateEmail, startRealBackend } from '../backends';
-import { DAY_MS, Device, syncUntilIdle } from '../Device';
+import { Device, syncUntilIdle } from '../Device';
 import { createRoutine } from './catalogSteps';
 import { logStep, sampleItem, sampleStep, type Simulation } from './context';
 import { NoteModel } from './NoteModel';
@@ -101,7 +102,7 @@ async function runSimulation(simulation: Simulation): Promise<void> {
 
 const seeds = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
-test.each(seeds)('three devices converge and lose no note with seed %d', async (seed) => {
+it.each(seeds)('three devices converge and lose no note with seed %d', async (seed) => {
   const simulation: Simulation = {
     email: generateEmail(),
     random: createRandom(seed),

@@ -1,7 +1,8 @@
+import { DAY_MS } from '@Constants/time';
 import { createRandom } from '@Dev/seeds/random';
 
 import { type Interceptor, loseRequest, loseResponse, respondWith } from '../../fakes/FakeNetwork';
-import { DAY_MS, type Device } from '../Device';
+import type { Device } from '../Device';
 import { CATALOG_STEPS } from './catalogSteps';
 import {
   logStep,
@@ -40,7 +41,7 @@ async function prepareFaultyRoute(simulation: Simulation, device: Device): Promi
   return 'PUT /photos';
 }
 
-const syncNormally: Step = (simulation, device) => {
+const syncWithoutFault: Step = (simulation, device) => {
   logStep(simulation, device, 'sync');
   return device.sync();
 };
@@ -70,7 +71,7 @@ const syncWithEditInFlight: Step = async (simulation, device) => {
       random,
       devices.filter((candidate) => candidate !== device),
     );
-    if (random.sampleBoolean(0.5)) await syncNormally(simulation, otherDevice);
+    if (random.sampleBoolean(0.5)) await syncWithoutFault(simulation, otherDevice);
     logStep(simulation, device, 'receive the sync response');
   });
 };
@@ -138,7 +139,7 @@ export const changeClock: Step = async (simulation, device) => {
 
 export const SIMULATION_STEPS: WeightedSteps = [
   [58, editRandomRow],
-  [16, syncNormally],
+  [16, syncWithoutFault],
   [7, syncWithNetworkFault],
   [5, syncWithEditInFlight],
   [1, syncWithCommitFailure],
