@@ -3,7 +3,7 @@ import {
   getMaxFontScale,
   getTextStyle,
   TEXT_VARIANTS,
-  type Variant,
+  type TextVariant,
 } from '@Constants/typography';
 import { useTheme } from '@Contexts/ThemeProvider';
 import { AnimatedRollingNumber } from 'react-native-animated-rolling-numbers';
