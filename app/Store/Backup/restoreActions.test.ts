@@ -16,7 +16,6 @@ import {
   PHOTO,
   record,
   routine,
-  rows,
 } from '@Test/support/backupScenario';
 import {
   createDailyOccurrences,
