@@ -28,6 +28,8 @@ const STYLE_RULES = [
   '* { scrollbar-width: none }',
   // expo-checkbox adds a transparent input, which would take focus inside the row's own checkbox.
   '[role=checkbox] input { display: none }',
+  // A browser scrolls an `overflow: hidden` box to reveal the focus, which would lift a sheet.
+  '[role=dialog] > div { overflow: clip !important }',
 ];
 
 /** Adds the React Native APIs that react-native-web lacks. */
