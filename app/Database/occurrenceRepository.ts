@@ -1,5 +1,5 @@
-import type { DateRange, Occurrence } from '@Types/entities';
-import { and, between, eq, not } from 'drizzle-orm';
+import type { DateRange, Occurrence, DateString } from '@Types/entities';
+import { and, between, eq, not, ne } from 'drizzle-orm';
 
 import { entityColumns } from './columns';
 import type { Reader } from './database';
@@ -30,4 +30,35 @@ export async function findOccurrence({ orm }: Reader, id: string): Promise<Occur
     .from(occurrences)
     .where(and(eq(occurrences.id, id), not(occurrences.deleted)));
   return occurrence ?? null;
+}
+
+/** Live rows of these routines on these dates, unsorted. */
+export async function listOccurrencesOnDates(
+  { orm }: Reader,
+  routineIds: readonly string[],
+  dates: readonly DateString[],
+): Promise<Occurrence[]> {
+  return orm
+    .select(entityColumns.occurrences)
+    .from(occurrences)
+    .where(
+      and(
+        isOneOf(occurrences.routineId, routineIds),
+        isOneOf(occurrences.date, dates),
+        not(occurrences.deleted),
+      ),
+    );
+}
+
+export async function hasSettledOccurrence(
+  { orm }: Reader,
+  routineIds: readonly string[],
+): Promise<boolean> {
+  const { id, routineId, status, deleted } = occurrences;
+  const rows = await orm
+    .select({ id })
+    .from(occurrences)
+    .where(and(isOneOf(routineId, routineIds), ne(status, 'unsettled'), not(deleted)))
+    .limit(1);
+  return rows.length > 0;
 }

@@ -3,7 +3,7 @@ import type { CalendarEvent, DateRange, DateString, Occurrence, Routine } from '
 import { addDays, getLocalDate, getPeriodRange, isInRange } from './dates';
 import { listDueOccurrences } from './dueOccurrences';
 import { getEventReminderInstant } from './reminders';
-import { listScheduledWeekdays } from './weeklySchedule';
+import { listScheduledWeekdays } from './schedule';
 
 const WINDOW_DAY_COUNT = 14;
 

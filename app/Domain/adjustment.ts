@@ -2,7 +2,7 @@ import type { Routine } from '@Types/entities';
 import type { Adjustment, AppliedSuggestion } from '@Types/insights';
 
 import type { RoutinePatch } from './inputSchemas';
-import { listScheduledWeekdays } from './weeklySchedule';
+import { listScheduledWeekdays } from './schedule';
 
 /** The routine's weekdays, whether or not it is turned off. */
 function listWeekdays(routine: Routine): number[] {

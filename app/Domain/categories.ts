@@ -1,6 +1,5 @@
 import { type Category, CATEGORY_COLORS, type CategoryColor } from '@Types/entities';
-
-import { sanitizeText } from './sanitizeText';
+import { sanitizeText } from './text';
 
 function normalizeCategoryName(name: string): string {
   return sanitizeText(name).normalize('NFC').toLowerCase();

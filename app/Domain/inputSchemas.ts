@@ -2,8 +2,7 @@ import { MAX_LENGTH } from '@Constants/limits';
 import { CATEGORY_COLORS, REPEAT_TYPES, type Schedule } from '@Types/entities';
 import { z } from 'zod/v3';
 
-import { sanitizeText } from './sanitizeText';
-import { measureLength } from './text';
+import { measureLength, sanitizeText } from './text';
 
 /** The `params` of an issue that the user can correct. Forms translate it. */
 export type InputViolation =

@@ -1,6 +1,6 @@
 import type { DateString, Routine, Schedule } from '@Types/entities';
 
-import { addDays, getWeekday } from './dates';
+import { addDays, getWeekday, WEEKDAYS_FROM_MONDAY } from './dates';
 
 export function getScheduleOnDate(routine: Routine, date: DateString): Schedule {
   return routine.previousSchedules.find((schedule) => schedule.endDate >= date) ?? routine;
@@ -59,4 +59,9 @@ export function toggleWeekday(weekdays: readonly number[], weekday: number): num
   return weekdays.includes(weekday)
     ? weekdays.filter((other) => other !== weekday)
     : sortWeekdays([...weekdays, weekday]);
+}
+
+/** Monday first. Empty for a schedule that is turned off. */
+export function listScheduledWeekdays(schedule: Schedule): number[] {
+  return WEEKDAYS_FROM_MONDAY.filter((weekday) => includesWeekday(schedule, weekday));
 }

@@ -16,7 +16,7 @@ import {
 } from './dates';
 import { type DueOccurrence, listDueOccurrences } from './dueOccurrences';
 import { countSamples, isBelowPercent } from './rates';
-import { listScheduledWeekdays } from './weeklySchedule';
+import { listScheduledWeekdays } from './schedule';
 
 export const REQUIRED_DAY_COUNT = 7;
 const WINDOW_DAY_COUNT = 28;

@@ -2,7 +2,7 @@ import type { Runtime } from '@Store/runtime';
 import { useRef, useState } from 'react';
 
 import { useActionRunner } from './useActionRunner';
-import { useUnsavedChangesGuard } from './useDiscardConfirmation';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 interface EditorActions {
   /** Runs a save or a deletion, and closes the editor when it succeeds. */

@@ -1,5 +1,4 @@
-import { type EventPageRequest, listNearestEvents } from '@Database/eventPageRepository';
-import { findEvent } from '@Database/eventRepository';
+import { findEvent, type EventPageRequest, listNearestEvents } from '@Database/eventRepository';
 import { listOccurrences } from '@Database/occurrenceRepository';
 import { findRoutine } from '@Database/routineRepository';
 import type { DateRange } from '@Types/entities';

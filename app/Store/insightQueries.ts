@@ -1,7 +1,6 @@
 import type { Reader } from '@Database/database';
 import { listEvents } from '@Database/eventRepository';
-import { hasSettledOccurrence } from '@Database/insightRepository';
-import { listOccurrences } from '@Database/occurrenceRepository';
+import { listOccurrences, hasSettledOccurrence } from '@Database/occurrenceRepository';
 import { listRecords } from '@Database/recordRepository';
 import { listRoutines } from '@Database/routineRepository';
 import { getSettings } from '@Database/settingsRepository';

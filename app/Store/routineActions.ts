@@ -1,6 +1,5 @@
 import type { Transaction } from '@Database/database';
-import { deleteMakeups } from '@Database/makeupRepository';
-import { listOccurrences } from '@Database/occurrenceRepository';
+import { deleteMakeups, listPendingMakeups } from '@Database/makeupRepository';
 import { findRoutine, listRoutines } from '@Database/routineRepository';
 import { saveRows } from '@Database/saveRows';
 import { getLocalDate } from '@Domain/dates';
@@ -19,8 +18,6 @@ import { DeletedRowError } from './deletedRowError';
 import { loadRoutineCatalog } from './routineQueries';
 import { saveReorderedRows } from './saveReorderedRows';
 
-const MAX_DATE = '9999-12-31';
-
 interface RoutineMove {
   routineId: string;
   categoryId: string | null;
@@ -32,16 +29,6 @@ export async function getRoutine(transaction: Transaction, routineId: string): P
   const routine = await findRoutine(transaction, routineId);
   if (!routine) throw new DeletedRowError(`routineId ${routineId} names no live routine`);
   return routine;
-}
-
-async function deletePendingMakeups(
-  transaction: Transaction,
-  routineId: string,
-  today: DateString,
-): Promise<void> {
-  const rows = await listOccurrences(transaction, { start: today, end: MAX_DATE }, [routineId]);
-  const makeups = rows.filter(({ isMakeup, status }) => isMakeup && status === 'unsettled');
-  await deleteMakeups(transaction, makeups);
 }
 
 /** Adds a routine at the end of its category, due from today. Resolves to its ID. */
@@ -89,7 +76,9 @@ export async function applyRoutinePatch(
     routine.sortIndex = getNextSortIndex(await listRoutines(transaction));
   }
   await saveRows(transaction, 'routines', [routine]);
-  if (stored.active && !active) await deletePendingMakeups(transaction, routineId, today);
+  if (stored.active && !active) {
+    await deleteMakeups(transaction, await listPendingMakeups(transaction, [routineId], today));
+  }
 }
 
 export function updateRoutine(

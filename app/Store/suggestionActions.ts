@@ -1,5 +1,4 @@
 import type { Transaction } from '@Database/database';
-import { listStoredPendingMakeups } from '@Database/insightRepository';
 import { findOccurrence } from '@Database/occurrenceRepository';
 import { findRoutine } from '@Database/routineRepository';
 import { saveRows } from '@Database/saveRows';
@@ -13,27 +12,28 @@ import type { Routine } from '@Types/entities';
 import type { Adjustment, AppliedSuggestion } from '@Types/insights';
 
 import { applyRoutinePatch, getRoutine } from './routineActions';
+import { listStoredPendingMakeups, listPendingMakeups } from '@Database/makeupRepository';
 
 /** Stores what undo needs, and resolves to the routine as it is before the change. */
 async function saveUndoState(transaction: Transaction, adjustment: Adjustment): Promise<Routine> {
   const routine = await getRoutine(transaction, adjustment.routineId);
   const today = getLocalDate(transaction.now);
-  const makeups = await listStoredPendingMakeups(transaction, routine.id, today);
+  const makeups = await listPendingMakeups(transaction, [routine.id], today);
   const appliedSuggestion = {
     weekStart: getPeriodRange('week', today).start,
     adjustment,
     previousSchedule: normalizeSchedule(routine),
-    pendingMakeupIds: makeups.filter(({ deleted }) => !deleted).map(({ id }) => id),
+    pendingMakeupIds: makeups.map(({ id }) => id),
   };
   await saveSettings(transaction, { appliedSuggestion });
   return routine;
 }
 
-/** Restores the makeups that turning off deleted, unless their date or their move is over. */
+/** Restores the makeups that turning off deleted, unless their date is past or their original is no longer `moved`. */
 async function restoreMakeups(transaction: Transaction, applied: AppliedSuggestion): Promise<void> {
   const { routineId } = applied.adjustment;
   const today = getLocalDate(transaction.now);
-  for (const makeup of await listStoredPendingMakeups(transaction, routineId, today)) {
+  for (const makeup of await listStoredPendingMakeups(transaction, [routineId], today)) {
     if (!applied.pendingMakeupIds.includes(makeup.id)) continue;
     const originalId = getOccurrenceId({ ...makeup, isMakeup: false });
     const original = await findOccurrence(transaction, originalId);
@@ -53,7 +53,7 @@ export function applySuggestion(
   });
 }
 
-/** Call it before opening the editor: the suggestion is applied once the routine is lighter. */
+/** Call it before opening the editor: the suggestion is applied once the routine has fewer weekdays. */
 export async function beginManualAdjustment(
   { database }: ActionContext,
   adjustment: Adjustment,

@@ -8,9 +8,10 @@ import {
   rowSchemas,
   versionSchema,
 } from './backupFormat';
-import { assertWithinLimit, FileError } from './fileError';
+import { FileError } from './fileError';
 import { createSubtask, reportProgress, ROWS_PER_STEP, type Task } from './task';
 import { readEntry, readEntryChunks, type ZipArchive } from './zipReader';
+import { assertWithinLimit } from './sizeLimits';
 
 interface Backup {
   exportedAt: Timestamp | null;

@@ -1,3 +1,5 @@
+import type { SizeLimit } from './sizeLimits';
+
 export interface CellLocation {
   entryName: string;
   /** Starts at 1 and counts the header and empty rows, as a spreadsheet does. */
@@ -16,18 +18,6 @@ export type FileProblem =
 
 export type CellProblemCode = 'invalidValue' | 'invalidDate' | 'ambiguousDate' | 'duplicateValue';
 
-export const MEGABYTE = 1_000_000;
-
-/** Uncompressed sizes, except `archive`. */
-export const MAX_BYTES = {
-  archive: 16_000 * MEGABYTE,
-  backupJson: 128 * MEGABYTE,
-  photo: 10 * MEGABYTE,
-  loopCsv: 10 * MEGABYTE,
-} as const;
-
-export type SizeLimit = keyof typeof MAX_BYTES;
-
 export class FileError extends Error {
   readonly problem: FileProblem;
 
@@ -35,8 +25,4 @@ export class FileError extends Error {
     super(`File rejected: ${JSON.stringify(problem)}`, options);
     this.problem = problem;
   }
-}
-
-export function assertWithinLimit(subject: SizeLimit, byteCount: number): void {
-  if (byteCount > MAX_BYTES[subject]) throw new FileError({ code: 'tooLarge', subject });
 }

@@ -1,12 +1,13 @@
 import type { DateString, EntityCollections } from '@Types/entities';
 
-import { assertWithinLimit, FileError } from './fileError';
+import { FileError } from './fileError';
 import { parseLoopCheckmarks } from './loopCheckmarks';
 import { LOOP_HABITS_NAME, type LoopHabit, parseLoopHabits } from './loopHabits';
 import { convertLoopHabit, type ImportedHabit } from './loopRows';
 import { reportProgress, type Task } from './task';
 import type { ZipEntry } from './zipDirectory';
 import { createByteSource, openZipArchive, readEntry, type ZipArchive } from './zipReader';
+import { assertWithinLimit } from './sizeLimits';
 
 /** Loop strips non-ASCII characters from the directory name, so only its number is reliable. */
 const CHECKMARKS_PATTERN = /^(\d+)[^/]*\/Checkmarks\.csv$/;

@@ -1,7 +1,8 @@
 import { strFromU8 } from 'fflate';
 
 import type { ByteSource } from './backupServices';
-import { assertWithinLimit, FileError, MEGABYTE } from './fileError';
+import { FileError } from './fileError';
+import { assertWithinLimit, MEGABYTE } from './sizeLimits';
 
 // Record layouts are those of PKWARE's APPNOTE.TXT, section 4.3.
 const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };

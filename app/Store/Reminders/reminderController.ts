@@ -1,4 +1,3 @@
-import { deleteSnoozes } from '@Database/reminderRepository';
 import { parseReminderId } from '@Domain/reminderId';
 import { SNOOZE_MINUTES } from '@Domain/reminders';
 import type { ReminderResponse } from '@Services/Reminders/reminderServices';
@@ -10,6 +9,7 @@ import { applyReminderPlan } from './applyReminderPlan';
 import { applyReminderAction, getReminderDestination } from './reminderResponses';
 import { createReminderStore, type ReminderStore } from './reminderStore';
 import { subscribeToPlanInputs } from './reminderTriggers';
+import { deleteSnoozes } from '@Database/snoozeRepository';
 
 /** Only `cancelAll` rejects. The other methods report their errors, and the next replan retries. */
 export interface ReminderController {

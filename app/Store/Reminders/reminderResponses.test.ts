@@ -1,4 +1,3 @@
-import { listSnoozes } from '@Database/reminderRepository';
 import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
 import {
   getRegularKey,
@@ -10,6 +9,7 @@ import { insertRows, readRows, type TestRuntimeOptions } from '@Test/support/tes
 
 import { completeOccurrence, setOccurrenceStatus, undoCompletion } from '../occurrenceActions';
 import { deleteRoutine } from '../routineActions';
+import { listSnoozes } from '@Database/snoozeRepository';
 
 const routine = createRoutine({ reminderTime: '22:00' });
 const mondayKey = getRegularKey(routine.id, '2027-03-01');

@@ -1,6 +1,5 @@
 import { findEvent } from '@Database/eventRepository';
 import { listOccurrences } from '@Database/occurrenceRepository';
-import { saveSnooze } from '@Database/reminderRepository';
 import { findRoutine } from '@Database/routineRepository';
 import { createSnooze, listPendingOccurrences, SNOOZE_MINUTES } from '@Domain/reminders';
 import type { ReminderAction } from '@Services/Reminders/reminderServices';
@@ -9,6 +8,7 @@ import type { ReminderSource } from '@Types/reminders';
 import type { CoreRuntime } from '../coreRuntime';
 import { completeOccurrence } from '../occurrenceActions';
 import type { ReminderDestination } from './reminderStore';
+import { saveSnooze } from '@Database/snoozeRepository';
 
 /** Completes the first pending occurrence of the reminder's date, whatever today's date is. */
 async function completeSource(core: CoreRuntime, { sourceId, date }: ReminderSource) {

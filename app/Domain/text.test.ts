@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-
-import { sanitizeText } from './sanitizeText';
+import { sanitizeText } from './text';
 
 it.each([
   ['outer spaces', '  Walk \n', 'Walk'],
