@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useRuntime } from './RuntimeProvider';
 import { ThemeProvider } from './ThemeProvider';
+import { DEFAULT_THEME_NAME } from '@Types/settings';
 
 /** The theme and language of the user's settings. */
 export function StoredAppearanceProvider({ children }: PropsWithChildren) {
@@ -35,7 +36,7 @@ export function DefaultAppearanceProvider({
   const [i18n] = useState(() => createI18n(language));
   return (
     <I18nextProvider i18n={i18n}>
-      <ThemeProvider themeName="burgundy" appearance="system" language={language}>
+      <ThemeProvider themeName={DEFAULT_THEME_NAME} appearance="system" language={language}>
         {children}
       </ThemeProvider>
     </I18nextProvider>

@@ -1,5 +1,5 @@
 import { DEFAULT_ACCOUNT_SETTINGS } from '@Types/account';
-import type { Settings } from '@Types/settings';
+import { type Settings, DEFAULT_THEME_NAME } from '@Types/settings';
 import { sql } from 'drizzle-orm';
 
 import type { Reader, Transaction } from './database';
@@ -7,7 +7,7 @@ import { settings } from './schema';
 
 export const DEFAULT_SETTINGS: Settings = {
   ...DEFAULT_ACCOUNT_SETTINGS,
-  theme: 'burgundy',
+  theme: DEFAULT_THEME_NAME,
   appearance: 'system',
   language: null,
   isNoteSheetEnabled: true,

@@ -3,6 +3,7 @@ import type { Adjustment, AppliedSuggestion } from '@Types/insights';
 
 import type { RoutinePatch } from './inputSchemas';
 import { listScheduledWeekdays } from './schedule';
+import { DAYS_PER_WEEK } from '@Constants/time';
 
 /** The routine's weekdays, whether or not it is turned off. */
 function listWeekdays(routine: Routine): number[] {
@@ -29,7 +30,8 @@ export function getUndoPatch(applied: AppliedSuggestion, routine: Routine): Rout
   switch (adjustment.kind) {
     case 'removeWeekday': {
       const weekdays = [...new Set([...listWeekdays(routine), adjustment.weekday])];
-      const repeatType = weekdays.length === 7 ? previousSchedule.repeatType : 'weekdays';
+      const repeatType =
+        weekdays.length === DAYS_PER_WEEK ? previousSchedule.repeatType : 'weekdays';
       return { repeatType, weekdays };
     }
     case 'reduceRoutine':

@@ -3,6 +3,7 @@ import type { DateRange, DateString } from '@Types/entities';
 import { splitIntoChunks } from './arrays';
 import type { Completion } from './completion';
 import { getPeriodRange, isInRange, listDates } from './dates';
+import { DAYS_PER_WEEK } from '@Constants/time';
 
 export type HeatmapStatus = 'done' | 'rested' | 'notDone';
 
@@ -14,7 +15,7 @@ export function listWeeks(range: DateRange): (DateString | null)[][] {
   });
   return splitIntoChunks(
     dates.map((date) => (isInRange(date, range) ? date : null)),
-    7,
+    DAYS_PER_WEEK,
   );
 }
 

@@ -14,6 +14,11 @@ export interface Completion {
   completionRate: number | null;
 }
 
+/** The denominator of `completionRate`, which screens show as "done of total". */
+export function getCompletionTotal({ dueCount, restedCount }: Completion): number {
+  return dueCount - restedCount;
+}
+
 /** Occurrences after `today` count in no figure. */
 export function summarizeCompletion(
   dueOccurrences: readonly DueOccurrence[],

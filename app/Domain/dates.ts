@@ -1,9 +1,9 @@
 import type { DateRange, DateString, TimeString } from '@Types/entities';
 import type { PeriodKind } from '@Types/insights';
 import moment from 'moment';
+import { DAY_MS } from '@Constants/time';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const DAY_MS = 86_400_000;
 const DIGIT_ZERO = '0'.charCodeAt(0);
 /** Day number 0, 1970-01-01, is a Thursday. */
 const EPOCH_WEEKDAY = 4;
@@ -54,6 +54,15 @@ export function getEarlierDate(first: DateString, second: DateString): DateStrin
 
 export function getLaterDate(first: DateString, second: DateString): DateString {
   return first > second ? first : second;
+}
+
+export function getDayOfMonth(date: DateString): number {
+  return parseTwoDigits(date, 8);
+}
+
+/** The range that contains only `date`. */
+export function getDayRange(date: DateString): DateRange {
+  return { start: date, end: date };
 }
 
 export function isInRange(date: DateString, { start, end }: DateRange): boolean {

@@ -2,11 +2,12 @@ import { createOccurrence, createRoutine } from '@Test/support/factories';
 import type { Occurrence, Routine } from '@Types/entities';
 
 import { listDueOccurrences } from './dueOccurrences';
+import { getDayOfMonth } from './dates';
 
 const FIRST_WEEK = { start: '2027-03-01', end: '2027-03-07' };
 
 function listDueDays(routine: Routine, rows: Occurrence[] = []): number[] {
-  return listDueOccurrences([routine], rows, FIRST_WEEK).map(({ date }) => Number(date.slice(-2)));
+  return listDueOccurrences([routine], rows, FIRST_WEEK).map(({ date }) => getDayOfMonth(date));
 }
 
 it('lists a weekday routine on its weekdays only, with 0 as Sunday', () => {

@@ -2,12 +2,13 @@ import { createDailyOccurrences, createOccurrence, createRoutine } from '@Test/s
 import type { Occurrence, Routine } from '@Types/entities';
 
 import { canMoveOccurrence, listUnsettledOccurrences } from './missedDays';
+import { getDayOfMonth } from './dates';
 
 const TODAY = '2027-03-10';
 const routine = createRoutine();
 
 function listUnsettledDays(target: Routine, rows: Occurrence[] = []): number[] {
-  return listUnsettledOccurrences([target], rows, TODAY).map(({ date }) => Number(date.slice(-2)));
+  return listUnsettledOccurrences([target], rows, TODAY).map(({ date }) => getDayOfMonth(date));
 }
 
 describe('listUnsettledOccurrences', () => {

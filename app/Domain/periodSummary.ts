@@ -3,7 +3,14 @@ import type { Period } from '@Types/insights';
 
 import { groupBy } from './arrays';
 import { type Completion, summarizeCompletion } from './completion';
-import { getEarlierDate, getPeriodRange, getWeekday, isInRange, listDates } from './dates';
+import {
+  getEarlierDate,
+  getPeriodRange,
+  getWeekday,
+  isInRange,
+  listDates,
+  getDayRange,
+} from './dates';
 import type { DueOccurrence } from './dueOccurrences';
 
 const MONDAY = 1;
@@ -38,7 +45,7 @@ export function summarizePeriod(
   const barRanges =
     period.kind === 'quarter'
       ? splitIntoWeeks(periodRange)
-      : listDates(periodRange).map((date) => ({ start: date, end: date }));
+      : listDates(periodRange).map(getDayRange);
   const bars = barRanges.map((range) => {
     const dueInBar = listDates(range).flatMap((date) => dueByDate.get(date) ?? []);
     return { range, completion: summarizeCompletion(dueInBar, today) };

@@ -1,13 +1,14 @@
 import type { DateString } from '@Types/entities';
 import type { RateCounts } from '@Types/insights';
 
-import { summarizeCompletion } from './completion';
+import { summarizeCompletion, getCompletionTotal } from './completion';
 import type { DueOccurrence } from './dueOccurrences';
 
 /** Rested occurrences and today's pending ones are not samples. */
 export function countSamples(due: readonly DueOccurrence[], today: DateString): RateCounts {
-  const { doneCount, dueCount, restedCount, pendingCount } = summarizeCompletion(due, today);
-  return { doneCount, sampleCount: dueCount - restedCount - pendingCount };
+  const completion = summarizeCompletion(due, today);
+  const sampleCount = getCompletionTotal(completion) - completion.pendingCount;
+  return { doneCount: completion.doneCount, sampleCount };
 }
 
 export function getRate({ doneCount, sampleCount }: RateCounts): number | null {

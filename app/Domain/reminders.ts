@@ -2,17 +2,15 @@ import type { CalendarEvent, DateRange, DateString, Occurrence, Routine } from '
 import type { ReminderSource, ScheduledNotification } from '@Types/reminders';
 
 import { compareStrings, indexById } from './arrays';
-import { addDays, getLocalDate, toInstant } from './dates';
+import { addDays, getLocalDate, toInstant, getDayRange } from './dates';
 import { type DueOccurrence, listDueOccurrences } from './dueOccurrences';
 import { getReminderId, getSnoozeId } from './reminderId';
+import { MINUTES_PER_DAY, DAYS_PER_WEEK, MINUTE_MS } from '@Constants/time';
 
 export const SNOOZE_MINUTES = 10;
-export const MINUTES_PER_DAY = 1440;
 export const UNTIMED_EVENT_REMINDER_TIME = '09:00';
 
 const PLANNED_DAY_COUNT = 14;
-const DAYS_PER_WEEK = 7;
-const MINUTE_MS = 60_000;
 
 interface ReminderRows {
   routines: readonly Routine[];
@@ -69,7 +67,7 @@ export function isSourcePending(
     return event?.date === date && !event.deleted && event.reminderOffsetMin !== null;
   }
   const matches = routines.filter((routine) => routine.id === sourceId && hasReminder(routine));
-  return listPendingOccurrences(matches, occurrences, { start: date, end: date }).length > 0;
+  return listPendingOccurrences(matches, occurrences, getDayRange(date)).length > 0;
 }
 
 export function createSnooze(source: ReminderSource, now: Date): ScheduledNotification {

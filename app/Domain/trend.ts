@@ -5,6 +5,7 @@ import { groupBy } from './arrays';
 import { addDays, countDaysBetween, getEarlierDate, getPeriodRange, isInRange } from './dates';
 import type { DueOccurrence } from './dueOccurrences';
 import { compareRates, countSamples, getRate, isBelowPercent } from './rates';
+import { DAYS_PER_WEEK } from '@Constants/time';
 
 const TAKING_ROOT_WEEK_COUNT = 3;
 const TAKING_ROOT_PERCENT = 80;
@@ -51,7 +52,7 @@ function listFinishedWeekCounts(
     ({ date, status }) => date <= lastFinishedWeekEnd && status !== 'rested',
   );
   const weeks = groupBy(samples, ({ date }) =>
-    Math.floor(countDaysBetween(date, lastFinishedWeekEnd) / 7),
+    Math.floor(countDaysBetween(date, lastFinishedWeekEnd) / DAYS_PER_WEEK),
   );
   return [...weeks.values()]
     .slice(-TAKING_ROOT_WEEK_COUNT)

@@ -1,7 +1,7 @@
 import { useRuntime } from '@Contexts/RuntimeProvider';
-import { DeletedRowError } from '@Store/deletedRowError';
 import type { Runtime } from '@Store/runtime';
 import { useCallback, useRef, useState } from 'react';
+import { reportActionFailure } from '@Store/actionFailure';
 
 interface ActionRunner {
   /**
@@ -27,10 +27,7 @@ export function useActionRunner(): ActionRunner {
         await action(runtime);
         return true;
       } catch (error) {
-        const isDeleted = error instanceof DeletedRowError;
-        if (!isDeleted) runtime.services.reportError(error);
-        const message = runtime.i18n.t(isDeleted ? 'editor.deletedElsewhere' : 'common.saveFailed');
-        runtime.interfaceStore.setState({ toast: { kind: 'error', message } });
+        reportActionFailure(runtime, error);
         return false;
       } finally {
         isLockedRef.current = false;

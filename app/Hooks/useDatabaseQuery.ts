@@ -1,6 +1,6 @@
 import { useRuntime } from '@Contexts/RuntimeProvider';
 import { useIsFocused } from '@react-navigation/native';
-import type { DatabaseQuery } from '@Store/queries';
+import { type DatabaseQuery, loadQuery } from '@Store/queries';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 /**
@@ -14,7 +14,7 @@ export function useDatabaseQuery<Parameters, Result>(
   const { database } = useRuntime();
   return useQuery<Result>({
     queryKey: [query.name, parameters],
-    queryFn: () => database.read((reader) => query.load(reader, parameters)),
+    queryFn: () => loadQuery(database, query, parameters),
     meta: { topics: query.topics },
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,

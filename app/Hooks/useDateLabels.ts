@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from './useClock';
 import { useFormatter } from './useFormatter';
+import { DAYS_PER_WEEK } from '@Constants/time';
 
 const RELATIVE_DAY_KEYS = new Map([
   [-1, 'common.yesterday'],
@@ -35,7 +36,7 @@ export function useDateLabels() {
   /** "Every day" or "Mon, Wed, Fri" */
   function getScheduleLabel({ repeatType, weekdays }: Omit<Schedule, 'active'>): string {
     const selected = WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday));
-    if (repeatType === 'daily' || selected.length === 7) return t('common.everyDay');
+    if (repeatType === 'daily' || selected.length === DAYS_PER_WEEK) return t('common.everyDay');
     return capitalize(formatList(selected.map((weekday) => formatWeekday(weekday, 'short'))));
   }
 

@@ -7,7 +7,7 @@ import {
 import { createTestRuntime, type TestRuntimeOptions } from '@Test/support/testRuntime';
 
 import { agendaQuery, monthQuery } from './calendarQueries';
-import type { DatabaseQuery } from './queries';
+import { type DatabaseQuery, loadQuery } from './queries';
 import { heatmapQuery, routineHistoryQuery } from './routineHistoryQueries';
 
 const today = '2027-03-10';
@@ -21,7 +21,7 @@ async function runQuery<Parameters, Result>(
   rows: TestRuntimeOptions,
 ): Promise<Result> {
   const { database } = await createTestRuntime({ routines: [stretch, walk], ...rows });
-  return database.read((reader) => query.load(reader, parameters));
+  return loadQuery(database, query, parameters);
 }
 
 describe('monthQuery', () => {

@@ -4,7 +4,7 @@ import { listRecords } from '@Database/recordRepository';
 import { listRoutines } from '@Database/routineRepository';
 import { groupBy } from '@Domain/arrays';
 import { calculateCompletion, type Completion, summarizeCompletion } from '@Domain/completion';
-import { listDates } from '@Domain/dates';
+import { listDates, getDayRange } from '@Domain/dates';
 import { type DueOccurrence, listDueOccurrences } from '@Domain/dueOccurrences';
 import { getOccurrenceId } from '@Domain/occurrenceId';
 import type {
@@ -17,6 +17,7 @@ import type {
 
 import { defineQuery } from './queries';
 import { type CategorizedRoutine, loadRoutineCatalog } from './routineQueries';
+import { hasContent } from '@Domain/records';
 
 export interface DaySummary {
   completion: Completion;
@@ -74,7 +75,7 @@ function listAgendaItems(
   function createItem(occurrence: DueOccurrence): AgendaItem {
     const id = occurrence.storedRow?.id ?? getOccurrenceId(occurrence);
     const records = dayRecords.filter(({ occurrenceId }) => occurrenceId === id);
-    const notes = records.filter(({ note, photoRemoteKey }) => note ?? photoRemoteKey);
+    const notes = records.filter(hasContent);
     return { id, routine, occurrence, records, notes };
   }
 
@@ -98,7 +99,7 @@ export const agendaQuery = defineQuery<Agenda, { date: DateString; today: DateSt
   name: 'agenda',
   topics: ['categories', 'routines', 'occurrences', 'records', 'events'],
   async load(reader, { date, today }) {
-    const range = { start: date, end: date };
+    const range = getDayRange(date);
     const { routines } = await loadRoutineCatalog(reader);
     const rows = await listOccurrences(reader, range);
     const occurrenceIds = rows.map(({ id }) => id);

@@ -5,7 +5,7 @@ import type { JournalFilter } from '@Types/journal';
 
 import { agendaQuery, monthQuery } from './calendarQueries';
 import { JOURNAL_PAGE_SIZE, journalPageQuery } from './journalQueries';
-import type { DatabaseQuery } from './queries';
+import { type DatabaseQuery, loadQuery } from './queries';
 
 const today = '2027-03-18';
 const seed = generateLargeSeed(today, { routineCount: 5 });
@@ -24,7 +24,7 @@ async function measureQuery<Parameters>(
   const { sqlite } = runtime.services;
   const querySpy = jest.spyOn(sqlite, 'query');
   sqlite.readRowCount = 0;
-  await runtime.database.read((reader) => query.load(reader, parameters));
+  await loadQuery(runtime.database, query, parameters);
   const rowCount = sqlite.readRowCount;
   const statements = [...querySpy.mock.calls];
   querySpy.mockRestore();

@@ -3,8 +3,7 @@ import type { Clock } from '@Services/Device/deviceServices';
 import type { Services } from '@Services/services';
 import type { DateString } from '@Types/entities';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '@Constants/time';
 
 export interface ClockState {
   /** Updated at the start of each minute and on resume. */

@@ -8,6 +8,7 @@ import { createTestRuntime, insertRows, type TestRuntime } from '@Test/support/t
 import type { JournalCursor, JournalEntry, JournalFilter } from '@Types/journal';
 
 import { JOURNAL_PAGE_SIZE, journalPageQuery } from './journalQueries';
+import { loadQuery } from './queries';
 
 const stretch = createRoutine();
 const walk = createRoutine({ name: 'Walk' });
@@ -15,7 +16,7 @@ const occurrence = createOccurrence(stretch, '2027-03-02');
 const record = createRecord(occurrence, { note: '10 min' });
 
 function loadPage({ database }: TestRuntime, filter: JournalFilter = {}, cursor?: JournalCursor) {
-  return database.read((reader) => journalPageQuery.load(reader, { filter, cursor }));
+  return loadQuery(database, journalPageQuery, { filter, cursor });
 }
 
 async function listNotes(runtime: TestRuntime, filter?: JournalFilter) {

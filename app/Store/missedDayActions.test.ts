@@ -16,6 +16,7 @@ import {
 } from './missedDayActions';
 import { recoverableStreakQuery } from './missedDayQueries';
 import { completeOccurrence, setOccurrenceStatus } from './occurrenceActions';
+import { loadQuery } from './queries';
 
 const TODAY = '2027-03-10';
 const routine = createRoutine();
@@ -216,7 +217,7 @@ describe('recoverableStreakQuery', () => {
     const { database } = await createRuntime({ occurrences });
     const parameters = { key: createOccurrence(routine, date), today: TODAY };
 
-    const streak = await database.read((reader) => recoverableStreakQuery.load(reader, parameters));
+    const streak = await loadQuery(database, recoverableStreakQuery, parameters);
 
     expect(streak).toBe(expectedStreak);
   });

@@ -1,14 +1,14 @@
 import type { Reader } from '@Database/database';
-import { findOccurrence, listOccurrences } from '@Database/occurrenceRepository';
+import { findOccurrence } from '@Database/occurrenceRepository';
 import { findRoutine } from '@Database/routineRepository';
 import { addDays } from '@Domain/dates';
-import { listDueOccurrences } from '@Domain/dueOccurrences';
 import { canMoveOccurrence, getMakeupKey } from '@Domain/missedDays';
 import { getOccurrenceId } from '@Domain/occurrenceId';
 import type { DateString, OccurrenceKey } from '@Types/entities';
 
 import { defineQuery } from './queries';
 import { loadCurrentStreaks } from './streaks';
+import { loadDueOccurrences } from './routineQueries';
 
 interface OccurrenceParameters {
   key: OccurrenceKey;
@@ -37,8 +37,8 @@ async function loadRecoverableStreak(
   const routine = await findRoutine(reader, key.routineId);
   if (!routine || key.isMakeup) return 0;
   const laterRange = { start: addDays(key.date, 1), end: addDays(today, -1) };
-  const laterRows = await listOccurrences(reader, laterRange, [routine.id]);
-  const isResetLater = listDueOccurrences([routine], laterRows, laterRange).some(
+  const laterOccurrences = await loadDueOccurrences(reader, routine, laterRange);
+  const isResetLater = laterOccurrences.some(
     ({ status }) => status !== 'done' && status !== 'rested',
   );
   if (isResetLater) return 0;

@@ -5,7 +5,7 @@ import { listRecords } from '@Database/recordRepository';
 import { findRoutine } from '@Database/routineRepository';
 import { saveRows } from '@Database/saveRows';
 import { getLocalDate } from '@Domain/dates';
-import { getOccurrenceId } from '@Domain/occurrenceId';
+import { getOccurrenceId, pickOccurrenceKey } from '@Domain/occurrenceId';
 import type { ActionContext } from '@Services/services';
 import type {
   CompletionRecord,
@@ -21,13 +21,9 @@ import { DeletedRowError } from './deletedRowError';
 export type SelectableStatus = Exclude<OccurrenceStatus, 'moved'>;
 
 export function createUnsettledDraft(key: OccurrenceKey): Draft<Occurrence> {
-  const { routineId, date, isMakeup, originalDate } = key;
   return {
+    ...pickOccurrenceKey(key),
     id: getOccurrenceId(key),
-    routineId,
-    date,
-    isMakeup,
-    originalDate,
     status: 'unsettled',
     resolution: null,
     movedToDate: null,

@@ -23,6 +23,14 @@ export function defineQuery<Result, Parameters = void>(
   return query;
 }
 
+export function loadQuery<Parameters, Result>(
+  database: Database,
+  query: DatabaseQuery<Parameters, Result>,
+  parameters: Parameters,
+): Promise<Result> {
+  return database.read((reader) => query.load(reader, parameters));
+}
+
 export function createQueryClient(
   database: Database,
   reportError: (error: unknown) => void,

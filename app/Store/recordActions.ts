@@ -4,7 +4,7 @@ import { enqueuePhotoUpload } from '@Database/photoUploadRepository';
 import { listRecords } from '@Database/recordRepository';
 import { saveRows } from '@Database/saveRows';
 import { noteSchema } from '@Domain/inputSchemas';
-import { getOccurrenceId } from '@Domain/occurrenceId';
+import { getOccurrenceId, pickOccurrenceKey } from '@Domain/occurrenceId';
 import { hasContent } from '@Domain/records';
 import type { ActionContext, Services } from '@Services/services';
 import type { CompletionRecord, OccurrenceKey } from '@Types/entities';
@@ -25,12 +25,12 @@ export interface RecordChanges {
  */
 export function createRecordTarget(
   { createUuid }: Pick<Services, 'createUuid'>,
-  { routineId, date, isMakeup, originalDate }: OccurrenceKey,
+  key: OccurrenceKey,
   record: CompletionRecord | null,
 ): RecordTarget {
   return {
     recordId: record && hasContent(record) ? record.id : createUuid(),
-    occurrence: { routineId, date, isMakeup, originalDate },
+    occurrence: pickOccurrenceKey(key),
   };
 }
 

@@ -5,7 +5,6 @@ import { groupBy } from '@Domain/arrays';
 import { getHeatmapStatus, type HeatmapStatus } from '@Domain/calendarGrid';
 import { calculateCompletion, type Completion, summarizeCompletion } from '@Domain/completion';
 import { getPeriodRange } from '@Domain/dates';
-import { listDueOccurrences } from '@Domain/dueOccurrences';
 import { type Streak, ZERO_STREAK } from '@Domain/streak';
 import type { Trend } from '@Domain/trend';
 import type { DateRange, DateString } from '@Types/entities';
@@ -13,7 +12,7 @@ import type { Period } from '@Types/insights';
 import type { JournalEntry } from '@Types/journal';
 
 import { defineQuery } from './queries';
-import { type CategorizedRoutine, loadRoutineCatalog } from './routineQueries';
+import { type CategorizedRoutine, loadRoutineCatalog, loadDueOccurrences } from './routineQueries';
 import { loadStreaks } from './streaks';
 import { loadRoutineTrend } from './trends';
 
@@ -66,8 +65,7 @@ export const heatmapQuery = defineQuery<Heatmap, { routineId: string; range: Dat
   topics: ['routines', 'occurrences'],
   async load(reader, { routineId, range }) {
     const routine = await findRoutine(reader, routineId);
-    const occurrences = await listOccurrences(reader, range, [routineId]);
-    const dueOccurrences = listDueOccurrences(routine ? [routine] : [], occurrences, range);
+    const dueOccurrences = routine ? await loadDueOccurrences(reader, routine, range) : [];
     const entries = [...groupBy(dueOccurrences, ({ date }) => date)].map(
       ([date, due]) => [date, getHeatmapStatus(summarizeCompletion(due, date))] as const,
     );

@@ -3,9 +3,11 @@ import { listCategories } from '@Database/categoryRepository';
 import type { Reader } from '@Database/database';
 import { listRoutines } from '@Database/routineRepository';
 import { groupBy } from '@Domain/arrays';
-import type { Category, Routine } from '@Types/entities';
+import type { Category, Routine, DateRange } from '@Types/entities';
 
 import { defineQuery } from './queries';
+import { listDueOccurrences, type DueOccurrence } from '@Domain/dueOccurrences';
+import { listOccurrences } from '@Database/occurrenceRepository';
 
 export interface CategorizedRoutine extends Routine {
   /** Null when `categoryId` is null, or names a deleted or unknown category. */
@@ -40,3 +42,12 @@ export const routineCatalogQuery = defineQuery({
   topics: ['categories', 'routines'],
   load: loadRoutineCatalog,
 });
+
+/** The routine's due occurrences in `range`, by date. */
+export async function loadDueOccurrences(
+  reader: Reader,
+  routine: Routine,
+  range: DateRange,
+): Promise<DueOccurrence[]> {
+  return listDueOccurrences([routine], await listOccurrences(reader, range, [routine.id]), range);
+}

@@ -7,12 +7,13 @@ import type { Adjustment } from '@Types/insights';
 import { insightsOverviewQuery } from './insightQueries';
 import { deleteRoutine, updateRoutine } from './routineActions';
 import { applySuggestion, beginManualAdjustment, undoSuggestion } from './suggestionActions';
+import { loadQuery } from './queries';
 
 /** A Wednesday. */
 const TODAY = '2027-03-31';
 
 async function loadState({ database }: TestRuntime, today = TODAY) {
-  const overview = await database.read((reader) => insightsOverviewQuery.load(reader, today));
+  const overview = await loadQuery(database, insightsOverviewQuery, today);
   return overview.suggestionState;
 }
 

@@ -14,6 +14,7 @@ import { markPrompted } from './missedDayActions';
 import { completeOccurrence } from './occurrenceActions';
 import { updateRoutine } from './routineActions';
 import { todayQuery } from './todayQuery';
+import { loadQuery } from './queries';
 
 const LARGE_SEED_TIMEOUT_MS = 120_000;
 
@@ -21,7 +22,7 @@ const LARGE_SEED_TIMEOUT_MS = 120_000;
 async function loadToday({ database, services }: TestRuntime, now?: string) {
   if (now) services.clock.setNow(now);
   const today = getLocalDate(services.clock.getNow());
-  const data = await database.read((reader) => todayQuery.load(reader, today));
+  const data = await loadQuery(database, todayQuery, today);
   return {
     ...data,
     rows: data.items.filter((item) => item.type === 'routine'),

@@ -4,7 +4,7 @@ import { listOccurrences } from '@Database/occurrenceRepository';
 import { listRecords } from '@Database/recordRepository';
 import { groupBy, indexById } from '@Domain/arrays';
 import { calculateCompletion, type Completion, summarizeCompletion } from '@Domain/completion';
-import { addDays, getPeriodRange, listDates } from '@Domain/dates';
+import { addDays, getPeriodRange, listDates, getDayRange } from '@Domain/dates';
 import { type DueOccurrence, listDueOccurrences } from '@Domain/dueOccurrences';
 import { getPromptRange, listUnsettledOccurrences } from '@Domain/missedDays';
 import { getOccurrenceId } from '@Domain/occurrenceId';
@@ -107,7 +107,7 @@ function calculateWeek(
 ): DayCompletion[] {
   return listDates(getPeriodRange('week', today)).map((date) => ({
     date,
-    ...calculateCompletion(routines, rows, { start: date, end: date }, today),
+    ...calculateCompletion(routines, rows, getDayRange(date), today),
   }));
 }
 
@@ -127,7 +127,7 @@ async function loadToday(reader: Reader, today: DateString): Promise<TodayData> 
     items: insertCategoryItems(routineItems, today),
     completion: summarizeCompletion(dueToday, today),
     week: calculateWeek(routines, rows, today),
-    events: await listEvents(reader, { start: today, end: today }),
+    events: await listEvents(reader, getDayRange(today)),
     unsettled: attachRoutines(listUnsettledOccurrences(routines, rows, today), routines),
     next: attachRoutines(pending, routines)[0] ?? null,
   };

@@ -1,7 +1,6 @@
 import type { Reader } from '@Database/database';
-import { listOccurrences } from '@Database/occurrenceRepository';
 import { addDays } from '@Domain/dates';
-import { type DueOccurrence, listDueOccurrences } from '@Domain/dueOccurrences';
+import type { DueOccurrence } from '@Domain/dueOccurrences';
 import {
   calculateTrend,
   getTrendWindow,
@@ -9,14 +8,12 @@ import {
   type Trend,
   type TrendWindow,
 } from '@Domain/trend';
-import type { DateRange, DateString, Routine } from '@Types/entities';
+import type { DateString, Routine } from '@Types/entities';
 import type { PeriodKind } from '@Types/insights';
+import { DAYS_PER_WEEK } from '@Constants/time';
+import { loadDueOccurrences } from './routineQueries';
 
 const FIRST_PAGE_WEEK_COUNT = 4;
-
-async function loadDueOccurrences(reader: Reader, routine: Routine, range: DateRange) {
-  return listDueOccurrences([routine], await listOccurrences(reader, range, [routine.id]), range);
-}
 
 /** `dueInWindow` covers `trendWindow.range`. Weeks before it are read only when the label needs them. */
 export async function resolveTrend(
@@ -29,7 +26,7 @@ export async function resolveTrend(
   let start = trendWindow.range.start;
   let weekCount = FIRST_PAGE_WEEK_COUNT;
   while (start > routine.createdAt && needsEarlierWeeks(due, trendWindow)) {
-    const page = { start: addDays(start, -7 * weekCount), end: addDays(start, -1) };
+    const page = { start: addDays(start, -DAYS_PER_WEEK * weekCount), end: addDays(start, -1) };
     due = [...(await loadDueOccurrences(reader, routine, page)), ...due];
     start = page.start;
     weekCount *= 2;

@@ -7,6 +7,9 @@ export const THEME_NAMES = ['burgundy', 'khaki', 'navy'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['ko', 'en', 'ja', 'zh', 'es'] as const;
 
+/** Its icon is the primary app icon. */
+export const DEFAULT_THEME_NAME: ThemeName = 'burgundy';
+
 export type ThemeName = (typeof THEME_NAMES)[number];
 export type Appearance = (typeof APPEARANCES)[number];
 export type Language = (typeof LANGUAGES)[number];

@@ -22,6 +22,7 @@ import {
   startRealBackend,
 } from './backends';
 import { Device, syncUntilIdle } from './Device';
+import { getRegularKey } from '@Domain/occurrenceId';
 
 let backend: Backend;
 let email: string;
@@ -41,12 +42,7 @@ beforeEach(async () => {
   first = await Device.create('first', backend.adapter);
   second = await Device.create('second', backend.adapter);
   const routine = createRoutine({ createdAt: addDays(first.getToday(), -7) });
-  key = {
-    routineId: routine.id,
-    date: addDays(first.getToday(), -1),
-    isMakeup: false,
-    originalDate: null,
-  };
+  key = getRegularKey(routine.id, addDays(first.getToday(), -1));
   await insertRows(first.runtime, { routines: [routine] });
   await first.signIn(email);
   await second.signIn(email);

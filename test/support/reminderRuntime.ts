@@ -23,7 +23,3 @@ export async function startTestRuntime(options: TestRuntimeOptions): Promise<Tes
 export function listPendingTimes({ services }: TestRuntime): string[] {
   return services.reminderScheduler.pendingRequests.map(({ fireAt }) => fireAt.slice(0, 16));
 }
-
-export function getRegularKey(routineId: string, date: string) {
-  return { routineId, date, isMakeup: false, originalDate: null };
-}

@@ -2,7 +2,7 @@ import { DEFAULT_ROUTINE_ICON_NAME } from '@Constants/icons';
 import { MAX_LENGTH, SORT_INDEX_GAP } from '@Constants/limits';
 import { listDates, toInstant } from '@Domain/dates';
 import { getPromptRange } from '@Domain/missedDays';
-import { getOccurrenceId } from '@Domain/occurrenceId';
+import { getOccurrenceId, getRegularKey } from '@Domain/occurrenceId';
 import { isScheduledOnDate } from '@Domain/schedule';
 import {
   type Category,
@@ -53,7 +53,7 @@ function createOccurrence(
   { date, status }: LoopCheckmark,
   today: DateString,
 ): Occurrence {
-  const key = { routineId: routine.id, date, isMakeup: false, originalDate: null };
+  const key = getRegularKey(routine.id, date);
   const isBlank = status === 'unsettled';
   return {
     ...key,

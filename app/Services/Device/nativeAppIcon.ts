@@ -2,8 +2,8 @@ import { getAppIcon, setAppIcon } from '@bsky.app/expo-dynamic-app-icon';
 import { Platform } from 'react-native';
 
 import type { AppIcon } from './deviceServices';
+import { DEFAULT_THEME_NAME } from '@Types/settings';
 
-const PRIMARY_ICON_THEME = 'burgundy';
 /** What the library calls the primary icon. */
 const PRIMARY_ICON_NAME = 'DEFAULT';
 const POLL_INTERVAL_MS = 200;
@@ -18,14 +18,14 @@ async function waitForIcon(iconName: string): Promise<boolean> {
 }
 
 function getIconName(theme: string): string {
-  return theme === PRIMARY_ICON_THEME ? PRIMARY_ICON_NAME : theme;
+  return theme === DEFAULT_THEME_NAME ? PRIMARY_ICON_NAME : theme;
 }
 
 export const nativeAppIcon: AppIcon = {
   closesAppOnChange: Platform.OS === 'android',
   hasIcon: (theme) => getAppIcon() === getIconName(theme),
   async setIcon(theme) {
-    const isAccepted = setAppIcon(theme === PRIMARY_ICON_THEME ? null : theme) !== false;
+    const isAccepted = setAppIcon(theme === DEFAULT_THEME_NAME ? null : theme) !== false;
     return isAccepted && waitForIcon(getIconName(theme));
   },
 };

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { nativeAppIcon } from '../Device/nativeAppIcon';
 import { QUICK_ACTION_IDS, type QuickActions } from './reminderServices';
+import { DEFAULT_THEME_NAME } from '@Types/settings';
 
 /** The Android resources come from the expo-quick-actions plugin in app.config.ts. */
 const ICONS =
@@ -12,7 +13,7 @@ const ICONS =
 
 /** On Android a shortcut starts MainActivity, which is disabled while an alternate icon is set. */
 function canShortcutsLaunchApp(): boolean {
-  return Platform.OS !== 'android' || nativeAppIcon.hasIcon('burgundy');
+  return Platform.OS !== 'android' || nativeAppIcon.hasIcon(DEFAULT_THEME_NAME);
 }
 
 export function createNativeQuickActions(): QuickActions {

@@ -9,8 +9,8 @@ import { getSettings, saveSettings } from '@Database/settingsRepository';
 
 import type { PhotoFiles } from '../Photos/photoServices';
 import type { ActionContext } from '../services';
+import { DAY_MS } from '@Constants/time';
 
-const DAY_MS = 86_400_000;
 const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 const PHOTO_SCAN_INTERVAL_MS = 7 * DAY_MS;
 

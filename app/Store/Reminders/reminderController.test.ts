@@ -1,12 +1,7 @@
 import { saveRows } from '@Database/saveRows';
 import { createFakeServices } from '@Test/fakes/fakeServices';
 import { createDailyOccurrences, createEvent, createRoutine } from '@Test/support/factories';
-import {
-  getRegularKey,
-  listPendingTimes,
-  startTestRuntime,
-  waitForReplan,
-} from '@Test/support/reminderRuntime';
+import { listPendingTimes, startTestRuntime, waitForReplan } from '@Test/support/reminderRuntime';
 import { createTestRuntime, type TestRuntime } from '@Test/support/testRuntime';
 import { setTimeZone } from '@Test/support/timeZone';
 import type { ReminderPermission } from '@Types/reminders';
@@ -14,6 +9,7 @@ import type { ReminderPermission } from '@Types/reminders';
 import { completeOccurrence, undoCompletion } from '../occurrenceActions';
 import { updateRoutine } from '../routineActions';
 import { updateSettings } from '../settingsStore';
+import { getRegularKey } from '@Domain/occurrenceId';
 
 const routine = createRoutine({ reminderTime: '08:00' });
 const options = { now: '2027-03-01T07:00', routines: [routine] };

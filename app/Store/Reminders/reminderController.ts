@@ -10,6 +10,7 @@ import { applyReminderAction, getReminderDestination } from './reminderResponses
 import { createReminderStore, type ReminderStore } from './reminderStore';
 import { subscribeToPlanInputs } from './reminderTriggers';
 import { deleteSnoozes } from '@Database/snoozeRepository';
+import { reportActionFailure } from '../actionFailure';
 
 /** Only `cancelAll` rejects. The other methods report their errors, and the next replan retries. */
 export interface ReminderController {
@@ -101,10 +102,9 @@ export function createReminderController(core: CoreRuntime): ReminderController 
     const handling =
       handlingByResponseId.get(response.responseId) ??
       applyResponse(response).catch((error: unknown) => {
-        reportError(error);
+        reportActionFailure(core, error);
         // The same button must work on a second press.
         handlingByResponseId.delete(response.responseId);
-        interfaceStore.setState({ toast: { kind: 'error', message: i18n.t('common.saveFailed') } });
       });
     handlingByResponseId.set(response.responseId, handling);
     return handling;

@@ -9,10 +9,11 @@ import type { CoreRuntime } from '../coreRuntime';
 import { completeOccurrence } from '../occurrenceActions';
 import type { ReminderDestination } from './reminderStore';
 import { saveSnooze } from '@Database/snoozeRepository';
+import { getDayRange } from '@Domain/dates';
 
 /** Completes the first pending occurrence of the reminder's date, whatever today's date is. */
 async function completeSource(core: CoreRuntime, { sourceId, date }: ReminderSource) {
-  const range = { start: date, end: date };
+  const range = getDayRange(date);
   const { routine, occurrences } = await core.database.read(async (reader) => ({
     routine: await findRoutine(reader, sourceId),
     occurrences: await listOccurrences(reader, range, [sourceId]),
@@ -21,8 +22,7 @@ async function completeSource(core: CoreRuntime, { sourceId, date }: ReminderSou
   const [pending] = listPendingOccurrences([routine], occurrences, range);
   if (!pending) return null;
 
-  const { routineId, isMakeup, originalDate } = pending;
-  await completeOccurrence(core, { routineId, date, isMakeup, originalDate });
+  await completeOccurrence(core, pending);
   return core.i18n.t('reminders.markedDone', { name: routine.name });
 }
 

@@ -24,6 +24,7 @@ import {
   type WeightedSteps,
 } from './context';
 import type { NoteContent } from './NoteModel';
+import { loadQuery } from '@Store/queries';
 
 /** Few dates, so that the devices often edit the same occurrence. */
 const DAY_OFFSETS = [0, 0, -1, -1, -2];
@@ -44,9 +45,7 @@ function bindToAgendaItem(step: ItemStep): Step {
   return async (simulation, device) => {
     const today = device.getToday();
     const date = addDays(today, sampleItem(simulation.random, DAY_OFFSETS));
-    const { items } = await device.runtime.database.read((reader) =>
-      agendaQuery.load(reader, { date, today }),
-    );
+    const { items } = await loadQuery(device.runtime.database, agendaQuery, { date, today });
     const item = sampleOptionalItem(simulation.random, items);
     if (item) await step(simulation, device, item);
   };
