@@ -54,7 +54,7 @@ export function useDateTimePicker(): {
 } {
   const { datePicker, reportError } = useRuntime().services;
   const [options, setOptions] = useState<PickerOptions | null>(null);
-  const close = () => setOptions(null);
+  const closePicker = () => setOptions(null);
 
   function openPicker(requestedOptions: PickerOptions) {
     Keyboard.dismiss();
@@ -68,8 +68,8 @@ export function useDateTimePicker(): {
   }
 
   const pickerSheet = options && datePicker.presentation === 'inline' && (
-    <Sheet title={options.title} onRequestClose={close} isSwipeDisabled>
-      <PickerSheetContent {...options} Picker={datePicker.Picker} onClose={close} />
+    <Sheet title={options.title} onRequestClose={closePicker} isSwipeDisabled>
+      <PickerSheetContent {...options} Picker={datePicker.Picker} onClose={closePicker} />
     </Sheet>
   );
   return { openPicker, pickerSheet };

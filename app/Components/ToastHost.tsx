@@ -52,6 +52,7 @@ export function ToastHost() {
   const showCurrentToast = useCallback(() => {
     const current = interfaceStore.getState().toast;
     if (!current) return;
+    // The library only passes `type` on to `ToastCard`, but its types lack the kind `error`.
     flashMessageRef.current?.showMessage({
       message: current.message,
       type: current.kind as 'info',

@@ -8,18 +8,16 @@ import { getStoredRowsById, upsertStoredRows } from './storedRows';
 interface SaveOptions {
   /**
    * Stamps `previous + 1 ms`, or the epoch for a new row, so that the write loses to any real edit
-   * from another device. For a write that only sets `promptedAt`.
+   * from another device. For a write that the user did not make, such as setting `promptedAt`.
    */
   yieldsToOtherDevices?: boolean;
-  /** For rows from a backup or an import, which may recreate a row that the server has purged. */
-  isRestore?: boolean;
 }
 
 function hasSameContent(collection: Collection, first: object, second: object): boolean {
   const fields = Object.keys(entityColumns[collection]).filter((field) => field !== 'updatedAt');
-  const serialize = (row: object) =>
+  const serializeContent = (row: object) =>
     JSON.stringify(fields.map((field): unknown => Reflect.get(row, field)));
-  return serialize(first) === serialize(second);
+  return serializeContent(first) === serializeContent(second);
 }
 
 function getNextUpdatedAt(minimumMs: number, previous: Timestamp | undefined): Timestamp {
@@ -34,7 +32,7 @@ export async function saveRows<C extends Collection>(
   transaction: Transaction,
   collection: C,
   drafts: readonly Draft<EntityByCollection[C]>[],
-  { yieldsToOtherDevices = false, isRestore = false }: SaveOptions = {},
+  { yieldsToOtherDevices = false }: SaveOptions = {},
 ): Promise<void> {
   if (drafts.length === 0) return;
   const ids = drafts.map((draft) => draft.id);
@@ -46,11 +44,12 @@ export async function saveRows<C extends Collection>(
     const stored = storedRows.get(draft.id);
     if (stored && hasSameContent(collection, stored, draft)) return [];
     return {
+      // TypeScript cannot see that a generic draft plus `updatedAt` is the entity.
       ...(draft as EntityByCollection[C]),
       updatedAt: getNextUpdatedAt(minimumMs, stored?.updatedAt),
       revision: (stored?.revision ?? 0) + 1,
       dirty: true,
-      isRestore: isRestore || (stored?.isRestore ?? false),
+      isRestore: stored?.isRestore ?? false,
       failureCode: null,
     };
   });

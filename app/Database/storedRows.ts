@@ -32,6 +32,7 @@ export async function getStoredRowsById<C extends Collection>(
 ): Promise<Map<string, StoredRow<C>>> {
   const table = syncedTables[collection];
   const rows = await orm.select().from(table).where(isOneOf(table.id, ids));
+  // Drizzle cannot narrow the row type from the generic `collection`.
   return indexById(rows as unknown as StoredRow<C>[]);
 }
 

@@ -20,6 +20,7 @@ export async function listQueuedRows<C extends Collection>(
     .from(table)
     .where(and(IS_DIRTY, isNull(table.failureCode)))
     .limit(maxRowCount);
+  // Drizzle cannot narrow the row type from the generic `collection`.
   return rows as unknown as StoredRow<C>[];
 }
 

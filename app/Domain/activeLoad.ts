@@ -38,8 +38,8 @@ function countEventReminders(events: readonly CalendarEvent[], week: DateRange):
 
 export function calculateActiveLoad(input: ActiveLoadInput): ActiveLoad {
   const { routines, occurrences, events, today } = input;
-  const due = listDueOccurrences(routines, occurrences, getActiveLoadWindow(today));
-  const dueRoutineIds = new Set(due.map(({ routineId }) => routineId));
+  const dueOccurrences = listDueOccurrences(routines, occurrences, getActiveLoadWindow(today));
+  const dueRoutineIds = new Set(dueOccurrences.map(({ routineId }) => routineId));
   const activeRoutines = routines.filter(({ id, active }) => active && dueRoutineIds.has(id));
   const remindedRoutines = activeRoutines.filter(({ reminderTime }) => reminderTime !== null);
   return {

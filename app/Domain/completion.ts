@@ -24,14 +24,16 @@ export function summarizeCompletion(
   dueOccurrences: readonly DueOccurrence[],
   today: DateString,
 ): Completion {
-  const counted = dueOccurrences.filter(({ date }) => date <= today);
-  const doneCount = counted.filter(({ status }) => status === 'done').length;
-  const restedCount = counted.filter(({ status }) => status === 'rested').length;
-  const pending = counted.filter(({ status, date }) => status === 'unsettled' && date === today);
-  const denominator = counted.length - restedCount;
+  const countedOccurrences = dueOccurrences.filter(({ date }) => date <= today);
+  const doneCount = countedOccurrences.filter(({ status }) => status === 'done').length;
+  const restedCount = countedOccurrences.filter(({ status }) => status === 'rested').length;
+  const pending = countedOccurrences.filter(
+    ({ status, date }) => status === 'unsettled' && date === today,
+  );
+  const denominator = countedOccurrences.length - restedCount;
   return {
     doneCount,
-    dueCount: counted.length,
+    dueCount: countedOccurrences.length,
     restedCount,
     pendingCount: pending.length,
     completionRate: denominator === 0 ? null : doneCount / denominator,

@@ -33,14 +33,14 @@ function splitIntoWeeks(range: DateRange): DateRange[] {
     .map((start) => ({ start, end: getEarlierDate(getPeriodRange('week', start).end, range.end) }));
 }
 
-/** `due` may extend beyond the period. */
+/** `dueOccurrences` may extend beyond the period. */
 export function summarizePeriod(
-  due: readonly DueOccurrence[],
+  dueOccurrences: readonly DueOccurrence[],
   period: Period,
   today: DateString,
 ): PeriodSummary {
   const periodRange = getPeriodRange(period.kind, today, period.offset);
-  const dueInPeriod = due.filter(({ date }) => isInRange(date, periodRange));
+  const dueInPeriod = dueOccurrences.filter(({ date }) => isInRange(date, periodRange));
   const dueByDate = groupBy(dueInPeriod, ({ date }) => date);
   const barRanges =
     period.kind === 'quarter'

@@ -5,8 +5,11 @@ import { summarizeCompletion, getCompletionTotal } from './completion';
 import type { DueOccurrence } from './dueOccurrences';
 
 /** Rested occurrences and today's pending ones are not samples. */
-export function countSamples(due: readonly DueOccurrence[], today: DateString): RateCounts {
-  const completion = summarizeCompletion(due, today);
+export function countSamples(
+  dueOccurrences: readonly DueOccurrence[],
+  today: DateString,
+): RateCounts {
+  const completion = summarizeCompletion(dueOccurrences, today);
   const sampleCount = getCompletionTotal(completion) - completion.pendingCount;
   return { doneCount: completion.doneCount, sampleCount };
 }

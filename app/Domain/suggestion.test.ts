@@ -20,7 +20,7 @@ function createTimedHistory(...times: string[]): History {
   return { ...history, records };
 }
 
-function selectFrom(histories: History[], today = TODAY) {
+function selectFromHistories(histories: History[], today = TODAY) {
   return selectSuggestion({
     routines: histories.map(({ routine }) => routine),
     occurrences: histories.flatMap(({ occurrences }) => occurrences),
@@ -30,10 +30,10 @@ function selectFrom(histories: History[], today = TODAY) {
 }
 
 function selectKind(...histories: History[]) {
-  return selectFrom(histories)?.kind;
+  return selectFromHistories(histories)?.kind;
 }
 
-const WEAK_FRIDAY = 'xxxxxxx xxxx.xx xxxx.xx xxxx.xx';
+const LOW_RATE_FRIDAY = 'xxxxxxx xxxx.xx xxxx.xx xxxx.xx';
 
 describe('the data requirement', () => {
   it.each([
@@ -42,11 +42,13 @@ describe('the data requirement', () => {
     ['2027-03-07', 1],
   ])('on %s has %i days remaining', (today, remainingDayCount) => {
     const expected = { kind: 'insufficientData', remainingDayCount };
-    expect(selectFrom([createHistory('xxx')], today)).toEqual(expected);
+    expect(selectFromHistories([createHistory('xxx')], today)).toEqual(expected);
   });
 
   it('is met 7 days after the earliest createdAt', () => {
-    expect(selectFrom([createHistory('xxxxxxx')], '2027-03-08')?.kind).toBe('highlightBestRoutine');
+    expect(selectFromHistories([createHistory('xxxxxxx')], '2027-03-08')?.kind).toBe(
+      'highlightBestRoutine',
+    );
   });
 
   it('ignores a deleted routine', () => {
@@ -78,7 +80,7 @@ describe('getSuggestionWindow', () => {
 
 describe('removeWeekday', () => {
   it('names the weekday with its counts', () => {
-    expect(selectFrom([createHistory(WEAK_FRIDAY)])).toMatchObject({
+    expect(selectFromHistories([createHistory(LOW_RATE_FRIDAY)])).toMatchObject({
       kind: 'removeWeekday',
       weekday: 5,
       weekdayCounts: { doneCount: 1, sampleCount: 4 },
@@ -104,19 +106,19 @@ describe('removeWeekday', () => {
   });
 
   it('does not count makeups', () => {
-    const history = createHistory(WEAK_FRIDAY);
+    const history = createHistory(LOW_RATE_FRIDAY);
     for (const date of ['2027-03-12', '2027-03-19']) {
       const originalDate = addDays(date, -1);
       history.occurrences.push(createOccurrence(history.routine, date, { originalDate }));
     }
-    expect(selectFrom([history])).toMatchObject({ weekdayCounts: { doneCount: 1 } });
+    expect(selectFromHistories([history])).toMatchObject({ weekdayCounts: { doneCount: 1 } });
   });
 
   it.each([
     ['the only weekday', [5]],
     ['a weekday that is already removed', [1, 2, 3]],
   ])('never names %s', (_, weekdays) => {
-    const history = createHistory(WEAK_FRIDAY, {
+    const history = createHistory(LOW_RATE_FRIDAY, {
       weekdays,
       previousSchedules: [
         { endDate: '2027-03-29', repeatType: 'daily', weekdays: [], active: true },
@@ -127,7 +129,7 @@ describe('removeWeekday', () => {
 
   it('names the worse of two weekdays', () => {
     const history = createHistory('xxxxxx. xxxx.x. xxxx.x. xxxx.x.');
-    expect(selectFrom([history])).toMatchObject({ weekday: 0 });
+    expect(selectFromHistories([history])).toMatchObject({ weekday: 0 });
   });
 });
 
@@ -148,7 +150,7 @@ describe('reduceRoutine', () => {
   });
 
   it('ignores a routine that is turned off', () => {
-    expect(selectFrom([createHistory('x', { active: false })])).toBeNull();
+    expect(selectFromHistories([createHistory('x', { active: false })])).toBeNull();
   });
 
   it('breaks a tie by the larger sample, then by ID', () => {
@@ -157,7 +159,7 @@ describe('reduceRoutine', () => {
       createHistory('', { id: 'c' }),
       createHistory('', { id: 'b' }),
     ];
-    expect(selectFrom(histories)).toMatchObject({ routineId: 'b' });
+    expect(selectFromHistories(histories)).toMatchObject({ routineId: 'b' });
   });
 });
 
@@ -171,7 +173,7 @@ describe('moveReminder', () => {
   });
 
   it('suggests the quarter hour before the average completion', () => {
-    expect(selectFrom([createTimedHistory('09:30', '09:40', '09:50')])).toMatchObject({
+    expect(selectFromHistories([createTimedHistory('09:30', '09:40', '09:50')])).toMatchObject({
       suggestedTime: '09:30',
       averageDelayMinutes: 160,
       completionCount: 3,
@@ -202,19 +204,19 @@ describe('moveReminder', () => {
   it('measures in the device time zone', () => {
     setTimeZone('Asia/Tokyo');
     const history = createTimedHistory('01:00', '01:00', '01:00');
-    expect(selectFrom([history])).toMatchObject({ averageDelayMinutes: 180 });
+    expect(selectFromHistories([history])).toMatchObject({ averageDelayMinutes: 180 });
   });
 });
 
 describe('highlightBestRoutine', () => {
   it('names the routine with the highest rate', () => {
     const best = createHistory('x'.repeat(28));
-    const suggestion = selectFrom([createHistory('x'.repeat(27)), best]);
+    const suggestion = selectFromHistories([createHistory('x'.repeat(27)), best]);
     expect(suggestion).toMatchObject({ kind: 'highlightBestRoutine', routineId: best.routine.id });
   });
 
   it('needs a completion', () => {
-    expect(selectFrom([createHistory('r'.repeat(27))])).toBeNull();
+    expect(selectFromHistories([createHistory('r'.repeat(27))])).toBeNull();
   });
 });
 
@@ -223,7 +225,7 @@ it('applies the rules in order of precedence', () => {
     createHistory('x'.repeat(28)),
     createTimedHistory('12:00', '12:00', '12:00'),
     createHistory('x'),
-    createHistory(WEAK_FRIDAY),
+    createHistory(LOW_RATE_FRIDAY),
   ];
   const kinds = [4, 3, 2, 1].map((count) => selectKind(...histories.slice(0, count)));
   expect(kinds).toEqual(['removeWeekday', 'reduceRoutine', 'moveReminder', 'highlightBestRoutine']);

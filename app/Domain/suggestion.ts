@@ -20,9 +20,9 @@ import { listScheduledWeekdays } from './schedule';
 
 export const REQUIRED_DAY_COUNT = 7;
 const WINDOW_DAY_COUNT = 28;
-const WEAK_WEEKDAY_PERCENT = 50;
-const STRONG_ROUTINE_PERCENT = 70;
-const WEAK_ROUTINE_PERCENT = 40;
+const LOW_WEEKDAY_RATE_PERCENT = 50;
+const HIGH_ROUTINE_RATE_PERCENT = 70;
+const LOW_ROUTINE_RATE_PERCENT = 40;
 const MIN_WEEKDAY_SAMPLE_COUNT = 2;
 const MIN_SAMPLE_COUNT = 3;
 const MAX_DELAY_MINUTES = 120;
@@ -45,7 +45,7 @@ interface Evidence {
 
 interface Candidate {
   suggestion: RoutineSuggestion;
-  /** The lowest one wins. */
+  /** The candidate with the lowest rank is selected. */
   rank: number;
   sampleCount: number;
 }
@@ -71,17 +71,17 @@ function rankByLowestRate({ doneCount, sampleCount }: RateCounts) {
   return { rank: doneCount / sampleCount, sampleCount };
 }
 
-function findWeakWeekdays({ routine, due, today }: Evidence): Candidate[] {
+function findLowRateWeekdays({ routine, due, today }: Evidence): Candidate[] {
   const weekdays = listScheduledWeekdays(routine);
   const regular = due.filter(({ isMakeup }) => !isMakeup);
   const overallCounts = countSamples(regular, today);
-  if (weekdays.length < 2 || isBelowPercent(overallCounts, STRONG_ROUTINE_PERCENT)) return [];
+  if (weekdays.length < 2 || isBelowPercent(overallCounts, HIGH_ROUTINE_RATE_PERCENT)) return [];
 
   const dueByWeekday = groupBy(regular, ({ date }) => getWeekday(date));
   return weekdays.flatMap((weekday): Candidate[] => {
     const weekdayCounts = countSamples(dueByWeekday.get(weekday) ?? [], today);
     if (weekdayCounts.sampleCount < MIN_WEEKDAY_SAMPLE_COUNT) return [];
-    if (!isBelowPercent(weekdayCounts, WEAK_WEEKDAY_PERCENT)) return [];
+    if (!isBelowPercent(weekdayCounts, LOW_WEEKDAY_RATE_PERCENT)) return [];
     const details = { routineId: routine.id, weekday, weekdayCounts, overallCounts };
     return [
       { suggestion: { kind: 'removeWeekday', ...details }, ...rankByLowestRate(weekdayCounts) },
@@ -89,10 +89,10 @@ function findWeakWeekdays({ routine, due, today }: Evidence): Candidate[] {
   });
 }
 
-function findWeakRoutine({ routine, due, today }: Evidence): Candidate[] {
+function findLowRateRoutine({ routine, due, today }: Evidence): Candidate[] {
   const overallCounts = countSamples(due, today);
   if (overallCounts.sampleCount < MIN_SAMPLE_COUNT) return [];
-  if (!isBelowPercent(overallCounts, WEAK_ROUTINE_PERCENT)) return [];
+  if (!isBelowPercent(overallCounts, LOW_ROUTINE_RATE_PERCENT)) return [];
   const suggestion = { kind: 'reduceRoutine' as const, routineId: routine.id, overallCounts };
   return [{ suggestion, ...rankByLowestRate(overallCounts) }];
 }
@@ -143,7 +143,7 @@ function findCompletedRoutine({ routine, due, today }: Evidence): Candidate[] {
 }
 
 /** In order of precedence. */
-const RULES = [findWeakWeekdays, findWeakRoutine, findEarlyReminder, findCompletedRoutine];
+const RULES = [findLowRateWeekdays, findLowRateRoutine, findEarlyReminder, findCompletedRoutine];
 
 function compareCandidates(first: Candidate, second: Candidate): number {
   return (

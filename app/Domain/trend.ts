@@ -43,12 +43,12 @@ export function getTrendWindow({ kind, offset }: Period, today: DateString): Tre
   return { today, current, previous, lastFinishedWeekEnd, range };
 }
 
-/** The latest finished weeks that have a denominator, at most three. `due` is sorted by date. */
+/** The last three finished weeks that have a denominator. `dueOccurrences` is sorted by date. */
 function listFinishedWeekCounts(
-  due: readonly DueOccurrence[],
+  dueOccurrences: readonly DueOccurrence[],
   { lastFinishedWeekEnd, today }: TrendWindow,
 ): RateCounts[] {
-  const samples = due.filter(
+  const samples = dueOccurrences.filter(
     ({ date, status }) => date <= lastFinishedWeekEnd && status !== 'rested',
   );
   const weeks = groupBy(samples, ({ date }) =>
@@ -59,12 +59,12 @@ function listFinishedWeekCounts(
     .map((week) => countSamples(week, today));
 }
 
-/** True when weeks before those in `due` could still change the label, as after a pause. */
+/** True when weeks before `dueOccurrences` could still change the label, as after a pause. */
 export function needsEarlierWeeks(
-  due: readonly DueOccurrence[],
+  dueOccurrences: readonly DueOccurrence[],
   trendWindow: TrendWindow,
 ): boolean {
-  const weeks = listFinishedWeekCounts(due, trendWindow);
+  const weeks = listFinishedWeekCounts(dueOccurrences, trendWindow);
   return weeks.length < TAKING_ROOT_WEEK_COUNT && !weeks.some(isBelowTakingRoot);
 }
 
@@ -77,11 +77,14 @@ function hasSlipped(current: RateCounts, previous: RateCounts): boolean {
   return denominator > 0 && compareRates(previous, current) * 100 >= SLIPPING_POINTS * denominator;
 }
 
-/** `due` is one routine's due occurrences by date, in whole weeks up to the end of `trendWindow.range`. */
-export function calculateTrend(due: readonly DueOccurrence[], trendWindow: TrendWindow): Trend {
+/** `dueOccurrences` are one routine's, by date, in whole weeks through `trendWindow.range`. */
+export function calculateTrend(
+  dueOccurrences: readonly DueOccurrence[],
+  trendWindow: TrendWindow,
+): Trend {
   const countRange = (range: DateRange) =>
     countSamples(
-      due.filter(({ date }) => isInRange(date, range)),
+      dueOccurrences.filter(({ date }) => isInRange(date, range)),
       trendWindow.today,
     );
   const current = countRange(trendWindow.current);
@@ -89,7 +92,7 @@ export function calculateTrend(due: readonly DueOccurrence[], trendWindow: Trend
   const hasSufficientSamples =
     trendWindow.current.end < trendWindow.today || current.sampleCount >= MIN_SAMPLE_COUNT;
 
-  const weeks = listFinishedWeekCounts(due, trendWindow);
+  const weeks = listFinishedWeekCounts(dueOccurrences, trendWindow);
   const isTakingRoot =
     weeks.length === TAKING_ROOT_WEEK_COUNT &&
     !weeks.some(isBelowTakingRoot) &&

@@ -7,11 +7,11 @@ import { useToday } from './useClock';
 import { useFormatter } from './useFormatter';
 import { DAYS_PER_WEEK } from '@Constants/time';
 
-const RELATIVE_DAY_KEYS = new Map([
+const RELATIVE_DAY_KEYS = new Map<number, `common.${'yesterday' | 'today' | 'tomorrow'}`>([
   [-1, 'common.yesterday'],
   [0, 'common.today'],
   [1, 'common.tomorrow'],
-] as const);
+]);
 
 /** Capitalized labels for headings and rows. A date in another year includes the year. */
 export function useDateLabels() {
@@ -29,7 +29,7 @@ export function useDateLabels() {
 
   /** "Yesterday", "Today" or "Tomorrow" where one applies. */
   function getRelativeDateLabel(date: DateString, width?: 'long' | 'short'): string {
-    const key = RELATIVE_DAY_KEYS.get(countDaysBetween(today, date) as -1 | 0 | 1);
+    const key = RELATIVE_DAY_KEYS.get(countDaysBetween(today, date));
     return key ? t(key) : getDateLabel(date, width);
   }
 

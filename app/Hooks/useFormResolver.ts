@@ -27,6 +27,7 @@ export function useFormResolver<Values extends FieldValues>(
   return zodResolver(schema, {
     path: [],
     async: false,
+    // Every custom issue of `inputSchemas` has an `InputViolation` as its `params`.
     errorMap: (issue, { defaultError }) => ({
       message:
         issue.code === 'custom' ? translateViolation(issue.params as InputViolation) : defaultError,

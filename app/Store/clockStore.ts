@@ -44,15 +44,15 @@ export function startClock(store: ClockStore, { clock, lifecycle }: Services): (
     }, delayMs);
   }
 
-  function restart() {
+  function restartClock() {
     clearTimeout(timer);
     store.setState(readClock(clock));
     scheduleTick();
   }
 
-  restart();
+  restartClock();
   const unsubscribe = lifecycle.subscribe((event) => {
-    if (event === 'foreground') restart();
+    if (event === 'foreground') restartClock();
   });
   return () => {
     clearTimeout(timer);

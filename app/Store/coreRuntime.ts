@@ -9,7 +9,7 @@ import { createInterfaceStore, type InterfaceStore } from './interfaceStore';
 import { createQueryClient } from './queries';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 
-/** The state that every feature builds on. No module holds state of its own. */
+/** The database and the stores that the reminder and account controllers depend on. */
 export interface CoreRuntime extends ActionContext {
   settingsStore: SettingsStore;
   clockStore: ClockStore;

@@ -49,8 +49,8 @@ export const periodInsightsQuery = defineQuery({
     const { routines } = await loadRoutineCatalog(reader);
     const trendWindow = getTrendWindow(period, today);
     const occurrences = await listOccurrences(reader, trendWindow.range, listIds(routines));
-    const due = listDueOccurrences(routines, occurrences, trendWindow.range);
-    const dueByRoutineId = groupBy(due, ({ routineId }) => routineId);
+    const dueOccurrences = listDueOccurrences(routines, occurrences, trendWindow.range);
+    const dueByRoutineId = groupBy(dueOccurrences, ({ routineId }) => routineId);
 
     const trends: RoutineTrend[] = [];
     for (const routine of routines) {
@@ -64,7 +64,7 @@ export const periodInsightsQuery = defineQuery({
       }
     }
     return {
-      summary: summarizePeriod(due, period, today),
+      summary: summarizePeriod(dueOccurrences, period, today),
       hasEarlierPeriod: routines.some(({ createdAt }) => createdAt < trendWindow.current.start),
       precedesHistory: routines.every(({ createdAt }) => createdAt > trendWindow.current.end),
       trends: trends.sort((first, second) => compareTrends(first.trend, second.trend)),

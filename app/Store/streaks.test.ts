@@ -18,7 +18,10 @@ import fc from 'fast-check';
 
 import { loadCurrentStreaks, loadStreaks } from './streaks';
 
-const SYNCED_STATE = { revision: 0, dirty: false, isRestore: false, failureCode: null };
+const SYNC_STATE_BY_WRITER = {
+  sync: { revision: 0, dirty: false, isRestore: false, failureCode: null },
+  import: { revision: 1, dirty: true, isRestore: true, failureCode: null },
+};
 
 async function createDevice({ routine, occurrences }: RoutineHistory) {
   const runtime = await createTestRuntime({ routines: [routine], occurrences });
@@ -27,12 +30,12 @@ async function createDevice({ routine, occurrences }: RoutineHistory) {
   return {
     runtime,
     sqlite,
-    async loadCurrent(today: DateString, stored = routine) {
+    async loadCurrentStreak(today: DateString, stored = routine) {
       sqlite.readRowCount = 0;
       const streaks = await database.read((reader) => loadCurrentStreaks(reader, [stored], today));
       return streaks[routine.id];
     },
-    async loadBoth(today: DateString, stored = routine) {
+    async loadStreak(today: DateString, stored = routine) {
       sqlite.readRowCount = 0;
       return (await database.read((reader) => loadStreaks(reader, [stored], today)))[routine.id];
     },
@@ -43,9 +46,11 @@ async function createDevice({ routine, occurrences }: RoutineHistory) {
       row: EntityByCollection[C],
     ) =>
       database.write((transaction) =>
-        writer === 'sync'
-          ? upsertStoredRows(transaction, collection, [{ ...row, ...SYNCED_STATE }])
-          : saveRows(transaction, collection, [row], { isRestore: writer === 'import' }),
+        writer === 'edit'
+          ? saveRows(transaction, collection, [row])
+          : upsertStoredRows(transaction, collection, [
+              { ...row, ...SYNC_STATE_BY_WRITER[writer] },
+            ]),
       ),
   };
 }
@@ -57,35 +62,38 @@ describe('with 1,000 days of history', () => {
 
   it('does not truncate an unbroken streak', async () => {
     const device = await createDevice(unbroken);
-    expect(await device.loadCurrent(today)).toBe(1000);
+    expect(await device.loadCurrentStreak(today)).toBe(1000);
   });
 
   it('reads back only as far as the current streak goes', async () => {
     const device = await createDevice(broken);
-    expect(await device.loadCurrent(today)).toBe(20);
+    expect(await device.loadCurrentStreak(today)).toBe(20);
     expect(device.sqlite.readRowCount).toBeLessThan(50);
   });
 
   it('reads the history for the best streak only once', async () => {
     const device = await createDevice(broken);
-    await device.loadBoth(today);
-    expect(await device.loadBoth(addDays(today, 7))).toEqual({ currentStreak: 0, bestStreak: 979 });
+    await device.loadStreak(today);
+    expect(await device.loadStreak(addDays(today, 7))).toEqual({
+      currentStreak: 0,
+      bestStreak: 979,
+    });
     expect(device.sqlite.readRowCount).toBeLessThan(20);
   });
 
   it('uses the checkpoint for a date in the last week', async () => {
     const device = await createDevice(unbroken);
-    await device.loadCurrent(today);
-    expect(await device.loadCurrent(addDays(today, -7))).toBe(994);
+    await device.loadCurrentStreak(today);
+    expect(await device.loadCurrentStreak(addDays(today, -7))).toBe(994);
     expect(device.sqlite.readRowCount).toBeLessThan(20);
   });
 
   it('keeps the checkpoint when a day of the last week is settled', async () => {
     const device = await createDevice(unbroken);
-    await device.loadCurrent(today);
+    await device.loadCurrentStreak(today);
     const rested = createOccurrence(unbroken.routine, addDays(today, -7), { status: 'rested' });
     await device.writeRow('edit', 'occurrences', rested);
-    expect(await device.loadCurrent(today)).toBe(999);
+    expect(await device.loadCurrentStreak(today)).toBe(999);
     expect(device.sqlite.readRowCount).toBeLessThan(20);
   });
 });
@@ -93,13 +101,13 @@ describe('with 1,000 days of history', () => {
 it('loads a streak when the checkpoint cannot be written', async () => {
   const device = await createDevice(createHistory('x'.repeat(30)));
   await device.sqlite.execute('PRAGMA query_only = ON');
-  expect(await device.loadCurrent('2027-03-31')).toBe(30);
+  expect(await device.loadCurrentStreak('2027-03-31')).toBe(30);
 });
 
 it('drops the checkpoint with its routine', async () => {
   const history = createHistory('x'.repeat(30));
   const device = await createDevice(history);
-  await device.loadBoth('2027-03-31');
+  await device.loadStreak('2027-03-31');
   await device.runtime.database.write(({ orm }) => orm.delete(routineTable));
   expect(await device.sqlite.query('select * from streak_checkpoints')).toEqual([]);
 });
@@ -139,8 +147,8 @@ it('equals the uncached streak after any edits, syncs, imports, purges and date 
         }
         const rows = await readRows(device.runtime, 'occurrences');
         const expected = calculateStreak(routine, rows, today);
-        expect(await device.loadCurrent(today, routine)).toBe(expected.currentStreak);
-        if (needsBestStreak) expect(await device.loadBoth(today, routine)).toEqual(expected);
+        expect(await device.loadCurrentStreak(today, routine)).toBe(expected.currentStreak);
+        if (needsBestStreak) expect(await device.loadStreak(today, routine)).toEqual(expected);
       }
     }),
     { numRuns: 40 },

@@ -28,7 +28,7 @@ function toStreak(checkpoint: StreakCheckpoint | undefined): Streak {
   return { currentStreak: checkpoint?.currentStreak ?? 0, bestStreak: checkpoint?.bestStreak ?? 0 };
 }
 
-async function loadAndAdvance(
+async function advanceStreakOverStoredRows(
   reader: Reader,
   initial: Streak,
   routine: Routine,
@@ -49,7 +49,11 @@ async function countStreakBackward(
   for (let dayCount = FIRST_PAGE_DAY_COUNT; through !== null; dayCount *= 2) {
     const boundary = addDays(through, -dayCount);
     const after: DateString | null = boundary < routine.createdAt ? null : boundary;
-    const page = await loadAndAdvance(reader, ZERO_STREAK, routine, { after, through, today });
+    const page = await advanceStreakOverStoredRows(reader, ZERO_STREAK, routine, {
+      after,
+      through,
+      today,
+    });
     currentStreak += page.currentStreak;
     through = page.hasReset ? null : after;
   }
@@ -59,18 +63,23 @@ async function countStreakBackward(
 async function buildCheckpoint(
   reader: Reader,
   routine: Routine,
-  earlier: StreakCheckpoint | undefined,
+  previousCheckpoint: StreakCheckpoint | undefined,
   request: CheckpointRequest,
 ): Promise<StreakCheckpoint> {
   const { date, today, needsBestStreak } = request;
   const key = { routineId: routine.id, date };
-  if (!earlier && !needsBestStreak) {
+  if (!previousCheckpoint && !needsBestStreak) {
     const currentStreak = await countStreakBackward(reader, routine, request);
     return { ...key, currentStreak, bestStreak: null };
   }
-  const interval = { after: earlier?.date ?? null, through: date, today };
-  const streak = await loadAndAdvance(reader, toStreak(earlier), routine, interval);
-  const bestStreak = earlier?.bestStreak === null ? null : streak.bestStreak;
+  const interval = { after: previousCheckpoint?.date ?? null, through: date, today };
+  const streak = await advanceStreakOverStoredRows(
+    reader,
+    toStreak(previousCheckpoint),
+    routine,
+    interval,
+  );
+  const bestStreak = previousCheckpoint?.bestStreak === null ? null : streak.bestStreak;
   return { ...key, currentStreak: streak.currentStreak, bestStreak };
 }
 
@@ -83,24 +92,26 @@ async function loadCheckpoints(
   routineIds: readonly string[],
   request: CheckpointRequest,
 ): Promise<Map<string, StreakCheckpoint>> {
-  const usable = (await listStreakCheckpoints(reader)).filter(
+  const usableCheckpoints = (await listStreakCheckpoints(reader)).filter(
     ({ date, bestStreak }) =>
       date < request.today && (bestStreak !== null || !request.needsBestStreak),
   );
-  const checkpoints = new Map(usable.map((checkpoint) => [checkpoint.routineId, checkpoint]));
-  const rebuilt: StreakCheckpoint[] = [];
+  const checkpoints = new Map(
+    usableCheckpoints.map((checkpoint) => [checkpoint.routineId, checkpoint]),
+  );
+  const rebuiltCheckpoints: StreakCheckpoint[] = [];
   for (const routineId of routineIds) {
-    const earlier = checkpoints.get(routineId);
-    if (earlier && earlier.date >= request.date) continue;
+    const previousCheckpoint = checkpoints.get(routineId);
+    if (previousCheckpoint && previousCheckpoint.date >= request.date) continue;
     // The caller's copy may be outdated, and the cache must follow the stored routine.
     const routine = await findRoutine(reader, routineId);
     if (!routine) continue;
-    const checkpoint = await buildCheckpoint(reader, routine, earlier, request);
+    const checkpoint = await buildCheckpoint(reader, routine, previousCheckpoint, request);
     checkpoints.set(routineId, checkpoint);
-    rebuilt.push(checkpoint);
+    rebuiltCheckpoints.push(checkpoint);
   }
   // A full disk must not fail a read: the next call calculates the same checkpoints again.
-  await Promise.allSettled([saveStreakCheckpoints(reader, rebuilt)]);
+  await Promise.allSettled([saveStreakCheckpoints(reader, rebuiltCheckpoints)]);
   return checkpoints;
 }
 

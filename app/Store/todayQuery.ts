@@ -76,14 +76,14 @@ function attachRoutines(
 
 async function loadRoutineItems(
   reader: Reader,
-  due: readonly RoutineOccurrence[],
+  dueOccurrences: readonly RoutineOccurrence[],
   today: DateString,
 ): Promise<RoutineItem[]> {
-  const storedIds = due.flatMap(({ occurrence }) => occurrence.storedRow?.id ?? []);
+  const storedIds = dueOccurrences.flatMap(({ occurrence }) => occurrence.storedRow?.id ?? []);
   const records = groupBy(await listRecords(reader, storedIds), (record) => record.occurrenceId);
-  const dueRoutines = [...new Set(due.map(({ routine }) => routine))];
+  const dueRoutines = [...new Set(dueOccurrences.map(({ routine }) => routine))];
   const streaks = await loadCurrentStreaks(reader, dueRoutines, today);
-  return due.map(({ occurrence, routine }) => {
+  return dueOccurrences.map(({ occurrence, routine }) => {
     const id = occurrence.storedRow?.id ?? getOccurrenceId(occurrence);
     const streak = streaks[routine.id] ?? 0;
     return { type: 'routine', id, occurrence, routine, records: records.get(id) ?? [], streak };

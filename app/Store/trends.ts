@@ -22,16 +22,16 @@ export async function resolveTrend(
   dueInWindow: readonly DueOccurrence[],
   trendWindow: TrendWindow,
 ): Promise<Trend> {
-  let due = dueInWindow;
+  let dueOccurrences = dueInWindow;
   let start = trendWindow.range.start;
   let weekCount = FIRST_PAGE_WEEK_COUNT;
-  while (start > routine.createdAt && needsEarlierWeeks(due, trendWindow)) {
+  while (start > routine.createdAt && needsEarlierWeeks(dueOccurrences, trendWindow)) {
     const page = { start: addDays(start, -DAYS_PER_WEEK * weekCount), end: addDays(start, -1) };
-    due = [...(await loadDueOccurrences(reader, routine, page)), ...due];
+    dueOccurrences = [...(await loadDueOccurrences(reader, routine, page)), ...dueOccurrences];
     start = page.start;
     weekCount *= 2;
   }
-  return calculateTrend(due, trendWindow);
+  return calculateTrend(dueOccurrences, trendWindow);
 }
 
 export async function loadRoutineTrend(
@@ -42,6 +42,6 @@ export async function loadRoutineTrend(
   periodOffset = 0,
 ): Promise<Trend> {
   const trendWindow = getTrendWindow({ kind: periodKind, offset: periodOffset }, today);
-  const due = await loadDueOccurrences(reader, routine, trendWindow.range);
-  return resolveTrend(reader, routine, due, trendWindow);
+  const dueOccurrences = await loadDueOccurrences(reader, routine, trendWindow.range);
+  return resolveTrend(reader, routine, dueOccurrences, trendWindow);
 }

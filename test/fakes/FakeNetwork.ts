@@ -26,10 +26,10 @@ export function getRoute({ method = '', url = '' }: InternalAxiosRequestConfig):
   return `${method.toUpperCase()} ${url.replace(/^\/photos\/.*/, '/photos')}`;
 }
 
-export const loseRequest: Interceptor = () =>
+export const dropRequest: Interceptor = () =>
   Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
 
-export const loseResponse: Interceptor = async (forward) => {
+export const dropResponse: Interceptor = async (forward) => {
   await forward();
   throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
 };
@@ -56,7 +56,7 @@ export class FakeNetwork implements Network {
   adapter: AxiosAdapter = (request) => {
     this.requests.push(request);
     const forward = () => this.server(request);
-    if (!this.isOnline) return loseRequest(forward, request);
+    if (!this.isOnline) return dropRequest(forward, request);
     const match = this.interceptors.find(
       ({ route, remainingCount }) => route === getRoute(request) && remainingCount > 0,
     );

@@ -4,8 +4,8 @@ import ja from '@Locales/ja.json';
 import ko from '@Locales/ko.json';
 import zh from '@Locales/zh.json';
 import { completeOccurrence } from '@Store/occurrenceActions';
-import { loseResponse } from '@Test/fakes/FakeNetwork';
-import { createTestCloud, runInFlight } from '@Test/support/account';
+import { dropResponse } from '@Test/fakes/FakeNetwork';
+import { createTestCloud, runBeforeResponse } from '@Test/support/account';
 import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
 import { enterText, press, renderApp, resumeApp } from '@Test/support/renderApp';
 import { insertRows, readRows, type TestRuntimeOptions } from '@Test/support/testRuntime';
@@ -70,7 +70,7 @@ it('does not ask about a day that the launch sync settles', async () => {
   await deviceA.account.syncNow();
   cloud.clock.setNow('2027-03-02T08:00');
   let wasPromptShown: boolean | undefined;
-  runInFlight(deviceB, 'POST /sync', async () => {
+  runBeforeResponse(deviceB, 'POST /sync', async () => {
     await screen.findByRole('checkbox', { name: 'Stretch' });
     wasPromptShown = screen.queryByRole('button', { name: 'Did it' }) !== null;
   });
@@ -139,7 +139,7 @@ it('warns before removing a local copy that has unsent changes', async () => {
 
 it('finishes an unconfirmed account deletion on retry', async () => {
   const runtime = await renderSignedIn();
-  runtime.services.network.intercept('DELETE /account', loseResponse);
+  runtime.services.network.intercept('DELETE /account', dropResponse);
   await openAccount();
   await press(/^Delete account/);
   await enterText('Type DELETE to confirm', 'DELETE');

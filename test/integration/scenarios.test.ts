@@ -10,7 +10,7 @@ import { createRecordTarget, saveRecord } from '@Store/recordActions';
 import { deleteRoutine, updateRoutine } from '@Store/routineActions';
 import type { CompletionRecord, EntityCollections, OccurrenceKey } from '@Types/entities';
 
-import { loseResponse, respondWith } from '../fakes/FakeNetwork';
+import { dropResponse, respondWith } from '../fakes/FakeNetwork';
 import { createTask } from '../support/backupFiles';
 import { createEvent, createRoutine } from '../support/factories';
 import { insertRows, readRows } from '../support/testRuntime';
@@ -160,7 +160,7 @@ it('a pull of several pages survives a lost response, a restart and an edit', as
   await insertRows(first.runtime, { events: Array.from({ length: 2600 }, () => createEvent()) });
   await first.sync();
   second.services.network.intercept('POST /sync', (forward) => forward());
-  second.services.network.intercept('POST /sync', loseResponse);
+  second.services.network.intercept('POST /sync', dropResponse);
   await second.sync();
   expect(await readRows(second.runtime, 'events')).toHaveLength(2000);
 

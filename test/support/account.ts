@@ -40,7 +40,7 @@ export function createTestCloud(now = '2027-03-01T08:00') {
 }
 
 /** Runs `action` after the server has processed the next request and before its response arrives. */
-export function runInFlight(
+export function runBeforeResponse(
   { services }: TestRuntime,
   route: string,
   action: () => Promise<unknown>,

@@ -19,7 +19,7 @@ export interface Authorization {
 
 export type ApiClient = ReturnType<typeof createApiClient>;
 
-function authorize({ accessToken, signal }: Authorization, contentType?: string) {
+function createAuthorizedOptions({ accessToken, signal }: Authorization, contentType?: string) {
   return {
     signal,
     headers: {
@@ -42,7 +42,7 @@ function hasBody(schema: ZodType) {
 export function createApiClient(config: ApiConfig) {
   const http = axios.create({ ...config, timeout: REQUEST_TIMEOUT_MS, validateStatus: null });
 
-  async function send<Body>(
+  async function sendRequest<Body>(
     method: 'GET' | 'POST' | 'PUT' | 'DELETE',
     url: keyof paths | `/photos/${string}`,
     options: AxiosRequestConfig,
@@ -59,40 +59,47 @@ export function createApiClient(config: ApiConfig) {
 
   return {
     signIn: (data: ApiSchemas['SignInRequest']): Promise<ApiSchemas['SignInResponse']> =>
-      send('POST', '/auth/google', { data }, hasBody(signInResponseSchema)),
+      sendRequest('POST', '/auth/google', { data }, hasBody(signInResponseSchema)),
 
     refresh: (data: ApiSchemas['RefreshTokenRequest']): Promise<ApiSchemas['RefreshResponse']> =>
-      send('POST', '/auth/refresh', { data }, hasBody(refreshResponseSchema)),
+      sendRequest('POST', '/auth/refresh', { data }, hasBody(refreshResponseSchema)),
 
     revoke: (data: ApiSchemas['RefreshTokenRequest']): Promise<void> =>
-      send('POST', '/auth/logout', { data }, hasNoContent),
+      sendRequest('POST', '/auth/logout', { data }, hasNoContent),
 
     sync: (
       authorization: Authorization,
       data: ApiSchemas['SyncRequest'],
     ): Promise<ApiSchemas['SyncResponse']> =>
-      send('POST', '/sync', { ...authorize(authorization), data }, hasBody(syncResponseSchema)),
+      sendRequest(
+        'POST',
+        '/sync',
+        { ...createAuthorizedOptions(authorization), data },
+        hasBody(syncResponseSchema),
+      ),
 
     uploadPhoto(authorization: Authorization, key: string, bytes: Uint8Array): Promise<void> {
       const options = {
-        ...authorize(authorization, PHOTO_CONTENT_TYPE),
+        ...createAuthorizedOptions(authorization, PHOTO_CONTENT_TYPE),
         // axios sends a typed array's whole backing buffer, so it gets a copy of the exact size.
         data: new Uint8Array(bytes).buffer,
         timeout: PHOTO_TIMEOUT_MS,
       };
-      return send('PUT', `/photos/${key}`, options, hasNoContent);
+      return sendRequest('PUT', `/photos/${key}`, options, hasNoContent);
     },
 
     async downloadPhoto(authorization: Authorization, key: string): Promise<Uint8Array> {
       const options: AxiosRequestConfig = {
-        ...authorize(authorization),
+        ...createAuthorizedOptions(authorization),
         responseType: 'arraybuffer',
         timeout: PHOTO_TIMEOUT_MS,
       };
-      return new Uint8Array(await send<ArrayBuffer>('GET', `/photos/${key}`, options, hasPhoto));
+      return new Uint8Array(
+        await sendRequest<ArrayBuffer>('GET', `/photos/${key}`, options, hasPhoto),
+      );
     },
 
     deleteAccount: (authorization: Authorization): Promise<void> =>
-      send('DELETE', '/account', authorize(authorization), hasNoContent),
+      sendRequest('DELETE', '/account', createAuthorizedOptions(authorization), hasNoContent),
   };
 }

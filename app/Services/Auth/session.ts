@@ -35,12 +35,12 @@ export class Session {
     send: (api: ApiClient, authorization: Authorization) => Promise<Result>,
   ): Promise<Result> {
     const { signal } = this.abortController;
-    const sendWith = (accessToken: string) => send(this.options.api, { accessToken, signal });
+    const sendWithToken = (accessToken: string) => send(this.options.api, { accessToken, signal });
     try {
       const accessToken = await this.getAccessToken();
-      return await sendWith(accessToken).catch(async (error: unknown) => {
+      return await sendWithToken(accessToken).catch(async (error: unknown) => {
         if (!hasStatus(error, 401)) throw error;
-        return sendWith(await this.replaceAccessToken(accessToken));
+        return sendWithToken(await this.replaceAccessToken(accessToken));
       });
     } catch (error) {
       this.assertOpen();
@@ -65,7 +65,7 @@ export class Session {
     if (this.abortController.signal.aborted) throw new SessionClosedError('The session is closed');
   }
 
-  private async expire(): Promise<never> {
+  private async expireSession(): Promise<never> {
     this.assertOpen();
     await this.options.onExpired();
     throw new SessionClosedError('The session has expired');
@@ -76,7 +76,7 @@ export class Session {
     this.assertOpen();
     if (this.tokens) return this.tokens;
     const storedTokens = await this.options.services.tokenStorage.read();
-    if (storedTokens?.userId !== this.options.userId) return this.expire();
+    if (storedTokens?.userId !== this.options.userId) return this.expireSession();
     return (this.tokens ??= storedTokens);
   }
 
@@ -93,16 +93,18 @@ export class Session {
   private async replaceAccessToken(staleAccessToken: string): Promise<string> {
     const tokens = await this.getTokens();
     if (tokens.accessToken !== staleAccessToken) return tokens.accessToken;
-    this.pendingRefresh ??= this.refresh(tokens).finally(() => (this.pendingRefresh = null));
+    this.pendingRefresh ??= this.refreshAccessToken(tokens).finally(
+      () => (this.pendingRefresh = null),
+    );
     return this.pendingRefresh;
   }
 
-  private async refresh(tokens: Tokens): Promise<string> {
+  private async refreshAccessToken(tokens: Tokens): Promise<string> {
     const { api, services } = this.options;
     const { accessToken } = await api
       .refresh({ refreshToken: tokens.refreshToken })
       .catch((error: unknown) => {
-        if (hasStatus(error, 401)) return this.expire();
+        if (hasStatus(error, 401)) return this.expireSession();
         throw error;
       });
     this.assertOpen();

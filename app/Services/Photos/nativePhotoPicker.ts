@@ -29,7 +29,7 @@ export function createNativePhotoPicker(files: TemporaryFiles): PhotoPicker {
       }
       const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const photo = await compressResult(await launchPicker({ mediaTypes: ['images'] }));
-      return photo ? { status: 'picked', photo } : { status: 'cancelled' };
+      return photo ? { status: 'picked', photo } : { status: 'canceled' };
     },
     async getPendingPhoto() {
       const result = await getPendingResultAsync();

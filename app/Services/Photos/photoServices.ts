@@ -21,7 +21,7 @@ export interface CapturedPhoto {
 }
 
 export type PhotoPickResult =
-  { status: 'picked'; photo: CapturedPhoto } | { status: 'cancelled' | 'denied' };
+  { status: 'picked'; photo: CapturedPhoto } | { status: 'canceled' | 'denied' };
 
 export interface PhotoPicker {
   pick(source: PhotoSource): Promise<PhotoPickResult>;

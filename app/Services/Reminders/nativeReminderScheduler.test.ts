@@ -33,7 +33,7 @@ const third = createRequest('third', '10:00');
 
 const listScheduledIds = () =>
   api.scheduleNotificationAsync.mock.calls.map(([{ identifier }]) => identifier);
-const listCancelledIds = () => api.cancelScheduledNotificationAsync.mock.calls.flat();
+const listCanceledIds = () => api.cancelScheduledNotificationAsync.mock.calls.flat();
 
 /** A scheduler at 07:00 that has scheduled `requests`, with the recorded calls cleared. */
 async function createScheduler(requests?: ReminderRequest[]) {
@@ -81,7 +81,7 @@ describe('schedule', () => {
     await scheduler.schedule([first, second]);
 
     expect(listScheduledIds()).toEqual(['first', 'second']);
-    expect(listCancelledIds()).toEqual(['third']);
+    expect(listCanceledIds()).toEqual(['third']);
   });
 
   it('applies only the difference to the previous plan', async () => {
@@ -89,7 +89,7 @@ describe('schedule', () => {
 
     await scheduler.schedule([second, { ...third, title: 'Renamed' }]);
 
-    expect(listCancelledIds()).toEqual(['first']);
+    expect(listCanceledIds()).toEqual(['first']);
     expect(listScheduledIds()).toEqual(['third']);
     expect(api.getAllScheduledNotificationsAsync).not.toHaveBeenCalled();
   });
@@ -120,7 +120,7 @@ describe('schedule', () => {
 
     await scheduler.schedule([{ ...first, title: 'Renamed' }]);
 
-    expect([...listScheduledIds(), ...listCancelledIds()]).toEqual([]);
+    expect([...listScheduledIds(), ...listCanceledIds()]).toEqual([]);
   });
 
   it('cancels the earlier time of a request that moves to seconds away', async () => {
@@ -129,7 +129,7 @@ describe('schedule', () => {
 
     await scheduler.schedule([{ ...second, fireAt: first.fireAt }]);
 
-    expect(listCancelledIds()).toEqual(['second']);
+    expect(listCanceledIds()).toEqual(['second']);
   });
 
   it.each([
@@ -141,7 +141,7 @@ describe('schedule', () => {
 
     await scheduler.schedule([]);
 
-    expect(listCancelledIds()).toEqual(expectedIds);
+    expect(listCanceledIds()).toEqual(expectedIds);
   });
 
   it('schedules everything again after cancelAll, which also dismisses', async () => {
@@ -172,7 +172,7 @@ describe('due notifications', () => {
 
     await scheduler.dismiss(['first']);
 
-    expect(listCancelledIds()).toEqual(['first']);
+    expect(listCanceledIds()).toEqual(['first']);
     expect(api.dismissNotificationAsync).toHaveBeenCalledWith('first');
   });
 

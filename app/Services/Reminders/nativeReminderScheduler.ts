@@ -109,7 +109,7 @@ export function createNativeReminderScheduler(clock: Clock): ReminderScheduler {
       const errors: unknown[] = [];
       const collectError = (error: unknown) => errors.push(error);
 
-      // Cancelling comes first, so that the platform's limit is never exceeded.
+      // Canceling comes first, so that the platform's limit is never exceeded.
       for (const [id, pending] of await getPendingRequests()) {
         if (!requestedIds.has(id) && !isAwaitingDelivery(pending)) {
           await cancelRequest(id).catch(collectError);

@@ -80,8 +80,8 @@ async function applyPulledRows<C extends Collection>(
 }
 
 /**
- * The acknowledgement precedes the pulled rows. It makes the pushed rows clean, so the server's version of one
- * that lost, was clamped or is purged then replaces it.
+ * The acknowledgement precedes the pulled rows. It makes the pushed rows clean, so that the
+ * server's version replaces one that lost a conflict, was clamped or is purged.
  */
 export async function applyResponse(
   transaction: Transaction,

@@ -17,6 +17,10 @@ export interface SyncProgress {
   receivedRowCount: number;
 }
 
+type SyncRequestSender = (
+  request: ApiSchemas['SyncRequest'],
+) => Promise<ApiSchemas['SyncResponse']>;
+
 /** One request's rows with its response. */
 interface Exchange {
   batch: readonly QueuedRow[];
@@ -27,12 +31,12 @@ interface Exchange {
 
 export async function exchangeRows(
   clock: Clock,
-  send: (request: ApiSchemas['SyncRequest']) => Promise<ApiSchemas['SyncResponse']>,
+  sendRequest: SyncRequestSender,
   since: string | null,
   batch: readonly QueuedRow[] = [],
 ): Promise<Exchange> {
   const sentAtMs = clock.getNow().getTime();
-  const response = await send({ since, changes: toChanges(batch) });
+  const response = await sendRequest({ since, changes: toChanges(batch) });
   const receivedAtMs = clock.getNow().getTime();
   const isReliable = Math.abs(receivedAtMs - sentAtMs) <= MAX_CLOCK_SAMPLE_DURATION_MS;
   const clockOffsetMs = isReliable ? Date.parse(response.serverClockTime) - receivedAtMs : null;
@@ -64,7 +68,7 @@ export async function syncRows(
   clock: Clock,
   onProgress: (progress: SyncProgress) => void,
 ): Promise<void> {
-  const send = (request: ApiSchemas['SyncRequest']) =>
+  const sendRequest: SyncRequestSender = (request) =>
     session.request((api, authorization) => api.sync(authorization, request));
   const progress = { sentRowCount: 0, receivedRowCount: 0 };
   let since = (await session.write(getSettings)).syncCursor;
@@ -72,13 +76,15 @@ export async function syncRows(
   let hasMore = true;
 
   while (hasMore || batch.length > 0) {
-    const exchange = await exchangeRows(clock, send, since, batch).catch(async (error: unknown) => {
-      // A full account refuses the push, but its other devices' changes must still arrive.
-      if (error instanceof ApiError && error.code === 'storage_limit_exceeded') {
-        await pullRows(session, clock, send, since);
-      }
-      throw error;
-    });
+    const exchange = await exchangeRows(clock, sendRequest, since, batch).catch(
+      async (error: unknown) => {
+        // A full account refuses the push, but its other devices' changes must still arrive.
+        if (error instanceof ApiError && error.code === 'storage_limit_exceeded') {
+          await pullRows(session, clock, sendRequest, since);
+        }
+        throw error;
+      },
+    );
     ({ hasMore, serverTime: since } = exchange.response);
     progress.sentRowCount += batch.length;
     progress.receivedRowCount += countPulledRows(exchange);
@@ -99,11 +105,11 @@ export async function syncRows(
 async function pullRows(
   session: Session,
   clock: Clock,
-  send: Parameters<typeof exchangeRows>[1],
+  sendRequest: SyncRequestSender,
   since: string | null,
 ): Promise<void> {
-  const exchange = await exchangeRows(clock, send, since);
+  const exchange = await exchangeRows(clock, sendRequest, since);
   await session.write((transaction) => saveExchange(transaction, exchange));
   const { hasMore, serverTime } = exchange.response;
-  if (hasMore) await pullRows(session, clock, send, serverTime);
+  if (hasMore) await pullRows(session, clock, sendRequest, serverTime);
 }

@@ -1,7 +1,7 @@
 import { createTestCredential } from '@Dev/testLogin';
-import { loseRequest, loseResponse, respondWith } from '@Test/fakes/FakeNetwork';
+import { dropRequest, dropResponse, respondWith } from '@Test/fakes/FakeNetwork';
 import { CAPTURED_PHOTO } from '@Test/fakes/fakePhotoServices';
-import { createTestCloud, runInFlight } from '@Test/support/account';
+import { createTestCloud, runBeforeResponse } from '@Test/support/account';
 import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 
@@ -67,7 +67,7 @@ describe('tokens', () => {
 
   it.each([
     ['a 503', respondWith(503)],
-    ['a timeout', loseResponse],
+    ['a timeout', dropResponse],
   ])('stays signed in when the refresh gets %s', async (_name, interceptor) => {
     cloud.server.expireAccessTokens();
     device.services.network.intercept('POST /auth/refresh', interceptor);
@@ -135,7 +135,7 @@ describe('signing in', () => {
 
   it('discards nothing when the pull fails', async () => {
     const pending = await getPendingSwitch();
-    device.services.network.intercept('POST /sync', loseRequest);
+    device.services.network.intercept('POST /sync', dropRequest);
 
     await expect(pending.discard()).rejects.toThrow('got no response');
 
@@ -163,7 +163,7 @@ describe('signing out', () => {
 
   it('ignores a response that arrives afterwards', async () => {
     await cloud.createSignedInDevice({ events: [createEvent()] });
-    runInFlight(device, 'POST /sync', device.account.deleteAllData);
+    runBeforeResponse(device, 'POST /sync', device.account.deleteAllData);
 
     await device.account.syncNow();
 
@@ -209,7 +209,7 @@ describe('deleting the account', () => {
   });
 
   it('resolves a lost response on retry, although a sync was triggered in between', async () => {
-    device.services.network.intercept('DELETE /account', loseResponse);
+    device.services.network.intercept('DELETE /account', dropResponse);
     expect(await device.account.deleteAccount()).toBe('unconfirmed');
     await device.account.syncNow();
 

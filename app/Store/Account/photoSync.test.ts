@@ -1,6 +1,6 @@
 import { respondWith } from '@Test/fakes/FakeNetwork';
 import { CAPTURED_PHOTO } from '@Test/fakes/fakePhotoServices';
-import { createTestCloud, runInFlight } from '@Test/support/account';
+import { createTestCloud, runBeforeResponse } from '@Test/support/account';
 import { createOccurrence, createRoutine } from '@Test/support/factories';
 import type { TestRuntime } from '@Test/support/testRuntime';
 
@@ -87,7 +87,7 @@ describe('on another device', () => {
   });
 
   it('writes no file for a download that ends after the data was deleted', async () => {
-    runInFlight(receiver, 'GET /photos', receiver.account.deleteAllData);
+    runBeforeResponse(receiver, 'GET /photos', receiver.account.deleteAllData);
 
     expect(await receiver.account.downloadPhoto(key)).toBe('unavailable');
     expect(await receiver.services.photoFiles.listKeys()).toEqual([]);

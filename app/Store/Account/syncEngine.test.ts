@@ -1,8 +1,7 @@
-import { saveRows } from '@Database/saveRows';
 import { getMakeupKey } from '@Domain/missedDays';
 import { FixedClock } from '@Test/fakes/fakeDeviceServices';
-import { loseResponse, respondWith } from '@Test/fakes/FakeNetwork';
-import { createTestCloud, runInFlight, syncInOrder } from '@Test/support/account';
+import { dropResponse, respondWith } from '@Test/fakes/FakeNetwork';
+import { createTestCloud, runBeforeResponse, syncInOrder } from '@Test/support/account';
 import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 
@@ -10,6 +9,7 @@ import { markPrompted, moveOccurrence } from '../missedDayActions';
 import { completeOccurrence, setOccurrenceStatus } from '../occurrenceActions';
 import { saveRecord } from '../recordActions';
 import { countUnsentChanges, failedItemsQuery } from './accountQueries';
+import { upsertStoredRows } from '@Database/storedRows';
 
 const routine = createRoutine();
 const event = createEvent();
@@ -78,9 +78,16 @@ describe('conflicts', () => {
   it('lets a restored row with an old timestamp undo a deletion', async () => {
     cloud.clock.setNow('2027-03-01T09:00');
     await insertRows(deviceA, { events: [{ ...event, deleted: true }] });
-    const options = { isRestore: true, yieldsToOtherDevices: true };
+    const restoredRow = {
+      ...event,
+      updatedAt: new Date(0).toISOString(),
+      revision: 1,
+      dirty: true,
+      isRestore: true,
+      failureCode: null,
+    };
     await deviceB.database.write((transaction) =>
-      saveRows(transaction, 'events', [event], options),
+      upsertStoredRows(transaction, 'events', [restoredRow]),
     );
 
     await syncInOrder(deviceA, deviceB, deviceA);
@@ -138,7 +145,7 @@ describe('a moved occurrence', () => {
 describe('the queue', () => {
   it('sends an edit made while a request is in flight next', async () => {
     await insertRows(deviceA, { events: [event] });
-    runInFlight(deviceA, 'POST /sync', () =>
+    runBeforeResponse(deviceA, 'POST /sync', () =>
       insertRows(deviceA, { events: [{ ...event, title: 'Edited' }] }),
     );
 
@@ -151,7 +158,7 @@ describe('the queue', () => {
     ['a 503', respondWith(503)],
     ['a 413', respondWith(413)],
     ['a 429', respondWith(429)],
-    ['a lost response', loseResponse],
+    ['a lost response', dropResponse],
     ["a captive portal's 200", respondWith(200, '<html>')],
   ])('keeps the queue and the last-sync time after %s', async (_name, interceptor) => {
     const { lastSyncAt } = deviceA.settingsStore.getState();
@@ -209,7 +216,7 @@ describe('the queue', () => {
     await insertRows(deviceA, { events: createEvents(1200) });
     await deviceA.account.syncNow();
     deviceB.services.network.intercept('POST /sync', (forward) => forward());
-    deviceB.services.network.intercept('POST /sync', loseResponse);
+    deviceB.services.network.intercept('POST /sync', dropResponse);
 
     await deviceB.account.syncNow();
     expect(await readRows(deviceB, 'events')).toHaveLength(500);
@@ -225,7 +232,11 @@ describe('the queue', () => {
     await deviceA.account.syncNow();
     const { sqlite, reportError } = deviceB.services;
     reportError.mockImplementation(() => undefined);
-    runInFlight(deviceB, 'POST /sync', async () => (sqlite.writeError = new Error('SQLITE_FULL')));
+    runBeforeResponse(
+      deviceB,
+      'POST /sync',
+      async () => (sqlite.writeError = new Error('SQLITE_FULL')),
+    );
     await deviceB.account.syncNow();
     sqlite.writeError = null;
 

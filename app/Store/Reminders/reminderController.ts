@@ -55,7 +55,7 @@ export function createReminderController(core: CoreRuntime): ReminderController 
   }
 
   /** Calls made before the queued run starts share it. */
-  function replan(): Promise<void> {
+  function replanReminders(): Promise<void> {
     queuedReplan ??= enqueue(async () => {
       queuedReplan = null;
       await updateLabels().catch(reportError);
@@ -67,7 +67,7 @@ export function createReminderController(core: CoreRuntime): ReminderController 
 
   async function refresh() {
     await updatePermission().catch(reportError);
-    await replan();
+    await replanReminders();
   }
 
   async function requestPermissionIfNeeded() {
@@ -119,7 +119,7 @@ export function createReminderController(core: CoreRuntime): ReminderController 
     start() {
       const unsubscribeFunctions = [
         scheduler.subscribe((response) => void handleResponse(response)),
-        subscribeToPlanInputs(core, () => void replan()),
+        subscribeToPlanInputs(core, () => void replanReminders()),
         services.lifecycle.subscribe((event) => {
           if (event === 'foreground') void refresh();
         }),

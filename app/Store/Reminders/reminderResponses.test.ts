@@ -145,7 +145,7 @@ describe('Snooze', () => {
     expect(listPendingTimes(runtime)[0]).toBe('2027-03-01T22:10');
   });
 
-  it('is cancelled by completion, and not restored by undo', async () => {
+  it('is canceled by completion, and not restored by undo', async () => {
     const { runtime, response } = await deliverReminder('snooze');
     await runtime.reminders.handleResponse(response);
 

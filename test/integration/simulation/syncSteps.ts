@@ -1,7 +1,7 @@
 import { DAY_MS } from '@Constants/time';
 import { createRandom } from '@Dev/seeds/random';
 
-import { type Interceptor, loseRequest, loseResponse, respondWith } from '../../fakes/FakeNetwork';
+import { type Interceptor, dropRequest, dropResponse, respondWith } from '../../fakes/FakeNetwork';
 import type { Device } from '../Device';
 import { CATALOG_STEPS } from './catalogSteps';
 import {
@@ -19,8 +19,8 @@ export const INJECTED_COMMIT_ERROR = new Error('Injected commit failure');
 const EDIT_STEPS = [...CATALOG_STEPS, ...OCCURRENCE_STEPS];
 
 const NETWORK_FAULTS: [description: string, interceptor: Interceptor][] = [
-  ['a lost request', loseRequest],
-  ['a lost response', loseResponse],
+  ['a lost request', dropRequest],
+  ['a lost response', dropResponse],
   ['status 503', respondWith(503)],
   ['status 429', respondWith(429)],
   ['status 401', respondWith(401)],
@@ -62,7 +62,7 @@ const syncWithEditInFlight: Step = async (simulation, device) => {
   if (random.sampleBoolean(0.5)) {
     // The response to the retry then contains the first edit, which must not replace the second.
     logStep(simulation, device, 'sync with a lost response');
-    await device.syncWithInterceptor('POST /sync', loseResponse);
+    await device.syncWithInterceptor('POST /sync', dropResponse);
   }
   logStep(simulation, device, 'send a sync request');
   await device.syncWithOperationInFlight(async () => {
@@ -114,7 +114,7 @@ const syncWithDelayedRequest: Step = (simulation, device) => {
     simulation.delayedRequests.push(() =>
       device.services.network.server({ ...request, signal: undefined }),
     );
-    return loseRequest(forward, request);
+    return dropRequest(forward, request);
   });
 };
 
