@@ -1,5 +1,5 @@
 import { createRoutine } from '@Test/support/factories';
-import { press, renderApp } from '@Test/support/renderApp';
+import { pressControl, renderApp } from '@Test/support/renderApp';
 import type { TestRuntime } from '@Test/support/testRuntime';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Platform } from 'react-native';
@@ -9,9 +9,9 @@ afterEach(() => jest.restoreAllMocks());
 
 async function openCategorySheet() {
   await renderApp({ routines: [createRoutine()] });
-  await press('Routines and events');
-  await press(/^Categories/);
-  await press('New category');
+  await pressControl('Routines and events');
+  await pressControl(/^Categories/);
+  await pressControl('New category');
   await screen.findByLabelText('Category name');
 }
 
@@ -21,12 +21,12 @@ function isBackSwipeEnabled(): unknown {
 
 it('dismisses the keyboard when a sheet opens over a form', async () => {
   await renderApp();
-  await press('Add');
-  await press('Routine');
+  await pressControl('Add');
+  await pressControl('Routine');
   await screen.findByLabelText('Name');
   const dismiss = jest.spyOn(Keyboard, 'dismiss');
 
-  await press('New category');
+  await pressControl('New category');
 
   expect(dismiss).toHaveBeenCalledTimes(1);
 });
@@ -35,7 +35,7 @@ it('disables the iOS back swipe while a sheet is open', async () => {
   await openCategorySheet();
   expect(isBackSwipeEnabled()).toBe(false);
 
-  await press('Close');
+  await pressControl('Close');
 
   // The navigator disables the gesture on Android, where the system handles it.
   await waitFor(() => expect(isBackSwipeEnabled()).toBe(Platform.OS === 'ios'));

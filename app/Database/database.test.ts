@@ -15,7 +15,7 @@ it('notifies subscribers once per transaction, with the topics that changed', as
   ]);
 });
 
-it('rolls back a failed transaction and notifies nobody', async () => {
+it('rolls back a failed transaction and notifies no subscriber', async () => {
   const runtime = await createTestRuntime();
   const listener = jest.fn();
   runtime.database.subscribe(listener);

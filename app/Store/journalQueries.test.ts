@@ -97,7 +97,7 @@ describe('paging', () => {
     expect((await loadPage(await createRuntimeWithRecords(records))).nextCursor).toBeNull();
   });
 
-  it('files a note written later under the date of its occurrence', async () => {
+  it('sorts a note written later by the date of its occurrence', async () => {
     const earlier = createOccurrence(stretch, '2027-03-01');
     const runtime = await createRuntimeWithRecords();
     await insertRows(runtime, {

@@ -50,7 +50,7 @@ describe('removing a weekday', () => {
     expect((await loadState(runtime, '2027-04-05')).status).toBe('open');
   });
 
-  it('is undone without a trace', async () => {
+  it('restores the schedule and opens the suggestion again on undo', async () => {
     const { runtime, adjustment, readRoutine } = await openSuggestion(history);
     await applySuggestion(runtime, adjustment);
     await undoSuggestion(runtime);

@@ -37,7 +37,7 @@ describe('Taking root', () => {
     expect(await loadLabel(createHistory('x'.repeat(21)), '2027-03-21')).toBe('steady');
   });
 
-  it('survives a miss while the period has under 3 samples', async () => {
+  it('holds after a miss while the period has under 3 samples', async () => {
     const history = createHistory(`${'x'.repeat(21)} x.`);
     expect(await loadLabel(history, '2027-03-24')).toBe('takingRoot');
   });
@@ -66,7 +66,7 @@ describe('Taking root', () => {
     expect(await loadLabel(history, '2028-03-06')).toBe('takingRoot');
   });
 
-  it('judges an earlier period by the weeks up to its end', async () => {
+  it('labels an earlier period by the weeks up to its end', async () => {
     const history = createHistory('x'.repeat(21));
     expect(await loadLabel(history, '2027-04-07', 'week', -3)).toBe('takingRoot');
   });

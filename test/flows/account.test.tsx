@@ -7,7 +7,7 @@ import { completeOccurrence } from '@Store/occurrenceActions';
 import { dropResponse } from '@Test/fakes/FakeNetwork';
 import { createTestCloud, runBeforeResponse } from '@Test/support/account';
 import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
-import { enterText, press, renderApp, resumeApp } from '@Test/support/renderApp';
+import { enterText, pressControl, renderApp, resumeApp } from '@Test/support/renderApp';
 import { insertRows, readRows, type TestRuntimeOptions } from '@Test/support/testRuntime';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
@@ -25,13 +25,13 @@ async function renderSignedIn(options: TestRuntimeOptions = { routines: [routine
 }
 
 async function openAccount() {
-  await press('Settings', 'tab');
-  await press(/Sync across your devices|tester@example.com|Sign-in is unavailable/);
+  await pressControl('Settings', 'tab');
+  await pressControl(/Sync across your devices|tester@example.com|Sign-in is unavailable/);
 }
 
 async function pressWhenEnabled(name: string) {
   await screen.findByRole('button', { name, disabled: false });
-  await press(name);
+  await pressControl(name);
 }
 
 it('says that sign-in is unavailable in a build without a server', async () => {
@@ -46,7 +46,7 @@ it('merges local data at sign-in', async () => {
   await renderApp({ services: cloud.createServices(), routines: [routine] });
   await openAccount();
 
-  await press('Sign in with Google');
+  await pressControl('Sign in with Google');
   await pressWhenEnabled('Merge into my account');
 
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
@@ -86,8 +86,8 @@ it('shows a banner after a rejected refresh until the user signs in again', asyn
   cloud.server.revokeAllTokens();
   await resumeApp(runtime);
 
-  await press(/Sync has stopped/);
-  await press('Sign in with Google');
+  await pressControl(/Sync has stopped/);
+  await pressControl('Sign in with Google');
 
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
   expect(runtime.settingsStore.getState().isSessionExpired).toBe(false);
@@ -102,7 +102,7 @@ it('lists a rejected row with its reason, and retries it', async () => {
   await openAccount();
   expect(await screen.findByText(/didn't accept its contents/)).toBeOnTheScreen();
 
-  await press('Retry these');
+  await pressControl('Retry these');
 
   expect(await screen.findByText('Up to date')).toBeOnTheScreen();
 });
@@ -112,7 +112,7 @@ it('sends the queue before signing out, and keeps the local copy', async () => {
   await openAccount();
   await act(() => insertRows(runtime, { events: [createEvent()] }));
 
-  await press(/^Sign out/);
+  await pressControl(/^Sign out/);
   await pressWhenEnabled('Keep a copy on this phone');
 
   expect(await screen.findByText(/belongs to tester@example.com/)).toBeOnTheScreen();
@@ -128,10 +128,10 @@ it('warns before removing a local copy that has unsent changes', async () => {
     await insertRows(runtime, { events: [createEvent()] });
   });
 
-  await press(/^Sign out/);
+  await pressControl(/^Sign out/);
   await pressWhenEnabled('Remove from this phone');
   expect(await screen.findByText("1 change hasn't synced")).toBeOnTheScreen();
-  await press('Remove anyway');
+  await pressControl('Remove anyway');
 
   expect(await screen.findByRole('button', { name: 'Sign in with Google' })).toBeOnTheScreen();
   expect(await readRows(runtime, 'routines')).toEqual([]);
@@ -141,10 +141,10 @@ it('finishes an unconfirmed account deletion on retry', async () => {
   const runtime = await renderSignedIn();
   runtime.services.network.intercept('DELETE /account', dropResponse);
   await openAccount();
-  await press(/^Delete account/);
+  await pressControl(/^Delete account/);
   await enterText('Type DELETE to confirm', 'DELETE');
 
-  await press('Delete account');
+  await pressControl('Delete account');
   expect(await screen.findByText(/couldn't be confirmed/)).toBeOnTheScreen();
   await pressWhenEnabled('Delete account');
 
@@ -161,12 +161,12 @@ it.each([
 ] as const)('deletes all data in %s after %j is typed', async (language, text, strings) => {
   const { confirmation, deleteData } = strings.account;
   const runtime = await renderApp({ routines: [routine], settings: { language } });
-  await press(strings.tabs.settings, 'tab');
-  await press(new RegExp(deleteData.subtitle));
+  await pressControl(strings.tabs.settings, 'tab');
+  await pressControl(new RegExp(deleteData.subtitle));
   expect(await screen.findByRole('button', { name: deleteData.action })).toBeDisabled();
 
   await enterText(confirmation.label.replace('{{word}}', confirmation.word), text);
-  await press(deleteData.action);
+  await pressControl(deleteData.action);
 
   expect(await screen.findByText(deleteData.done)).toBeOnTheScreen();
   expect(await readRows(runtime, 'routines')).toEqual([]);

@@ -1,10 +1,9 @@
-import { createLoopZip, readAllRows } from '@Test/support/backupFiles';
-import { createOccurrence, createRecord, createRoutine } from '@Test/support/factories';
-import { press, renderApp } from '@Test/support/renderApp';
-import { readRows } from '@Test/support/testRuntime';
+import { createLoopZip } from '@Test/support/backupFiles';
+import { createOccurrence, createRecord, createRoutine, PHOTO_KEY } from '@Test/support/factories';
+import { pressControl, renderApp } from '@Test/support/renderApp';
+import { readRows, readAllRows } from '@Test/support/testRuntime';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-const PHOTO_KEY = '11111111-1111-4111-8111-111111111111';
 const PHOTO = Uint8Array.of(0xff, 0xd8, 0xff, 1);
 const routine = createRoutine();
 const occurrence = createOccurrence(routine, '2027-03-01');
@@ -13,8 +12,8 @@ const rows = { routines: [routine], occurrences: [occurrence], records: [record]
 const LOOP_HABIT = 'Swim,YES_NO,,,1,7,#000000,,,,false,';
 
 async function openSettingsRow(name: RegExp): Promise<void> {
-  await press('Settings', 'tab');
-  await press(name);
+  await pressControl('Settings', 'tab');
+  await pressControl(name);
 }
 
 it('restores every row and photo after all data is deleted', async () => {
@@ -24,16 +23,16 @@ it('restores every row and photo after all data is deleted', async () => {
   const expectedRows = await readAllRows(runtime);
 
   await openSettingsRow(/Back up and export/);
-  await press('Create backup');
+  await pressControl('Create backup');
   await screen.findByText('taproot-backup-2027-03-01.zip');
   backupFiles.selection = backupFiles.sharedFiles[0] ?? null;
-  await press('Done');
+  await pressControl('Done');
   await act(() => runtime.account.deleteAllData());
   await screen.findByText('Nothing to back up yet');
-  await press('Restore or import');
-  await press('Choose a file');
-  await press('Restore');
-  await press('Go to Today');
+  await pressControl('Restore or import');
+  await pressControl('Choose a file');
+  await pressControl('Restore');
+  await pressControl('Go to Today');
 
   expect(await screen.findByRole('checkbox', { name: 'Stretch' })).toBeChecked();
   expect(await readAllRows(runtime)).toEqual(expectedRows);
@@ -44,11 +43,11 @@ it('restores every row and photo after all data is deleted', async () => {
 it('says how many photos are missing, and backs up the rest on request', async () => {
   const { services } = await renderApp(rows);
   await openSettingsRow(/Back up and export/);
-  await press('Create backup');
+  await pressControl('Create backup');
   await screen.findByText("1 photo isn't on this phone");
   expect(services.backupFiles.sharedFiles).toEqual([]);
 
-  await press('Back up the rest');
+  await pressControl('Back up the rest');
   await waitFor(() => expect(services.backupFiles.sharedFiles).toHaveLength(1));
 });
 
@@ -60,9 +59,9 @@ it.each([[['Cancel']], [['Back', 'Stop']]])('leaves no file after %j', async (bu
     .spyOn(services.photoFiles, 'read')
     .mockReturnValue(new Promise((resolve) => (finishRead = resolve)));
   await openSettingsRow(/Back up and export/);
-  await press('Create backup');
+  await pressControl('Create backup');
   await screen.findByRole('progressbar', { name: 'Creating your backup' });
-  for (const name of buttonNames) await press(name);
+  for (const name of buttonNames) await pressControl(name);
   finishRead(PHOTO);
 
   await waitFor(() => expect(services.backupFiles.chunksByFileName.size).toBe(0));
@@ -75,18 +74,18 @@ it('names an ambiguous date, then imports the corrected file after a failed save
   const { backupFiles, sqlite, reportError } = runtime.services;
   backupFiles.selection = { name: 'Loop.zip', bytes: createLoopZip(LOOP_HABIT, ['01/02/2027,2,']) };
   await openSettingsRow(/Restore or import/);
-  await press('Choose a file');
+  await pressControl('Choose a file');
   await screen.findByText(/^Row 2 of 001 Habit\/Checkmarks.csv has “01\/02\/2027”/);
 
   backupFiles.selection = { name: 'Loop.zip', bytes: createLoopZip(LOOP_HABIT, ['2027-02-01,2,']) };
-  await press('Choose another file');
+  await pressControl('Choose another file');
   await screen.findByText('Once in 7 days in Loop. Continues on Mon.');
   reportError.mockImplementation(() => undefined);
   sqlite.writeError = new Error('SQLITE_FULL');
-  await press('Import');
+  await pressControl('Import');
   await screen.findByText('Nothing on this phone was changed.');
   sqlite.writeError = null;
-  await press('Try again');
+  await pressControl('Try again');
 
   await screen.findByText('Your habits are here');
   expect(await readRows(runtime, 'routines')).toMatchObject([{ name: 'Swim' }]);

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createOccurrence, createRecord, createRoutine } from '../support/factories';
-import { enterText, press, renderApp, resumeApp } from '../support/renderApp';
+import { enterText, pressControl, renderApp, resumeApp } from '../support/renderApp';
 import { insertRows, readRows } from '../support/testRuntime';
+import { silenceErrorReports } from '../support/faults';
 
 const now = '2027-03-18T09:41';
 const stretch = createRoutine({ createdAt: '2027-03-18' });
@@ -22,20 +23,20 @@ const history = {
 };
 
 async function openDay(date: RegExp) {
-  await press('Calendar', 'tab');
-  await press(date, 'radio');
+  await pressControl('Calendar', 'tab');
+  await pressControl(date, 'radio');
 }
 
 describe('month view', () => {
   it('acceptance check 2: a completion shows its note, its photo and a full ring', async () => {
     const { services } = await renderApp({ now, routines: [stretch] });
 
-    await press('Stretch', 'checkbox');
+    await pressControl('Stretch', 'checkbox');
     await enterText('Note', '10 min');
-    await press('Library');
+    await pressControl('Library');
     await screen.findByRole('button', { name: 'Remove photo' });
-    await press('Save');
-    await press('Calendar', 'tab');
+    await pressControl('Save');
+    await pressControl('Calendar', 'tab');
 
     expect(services.haptics.play).toHaveBeenCalledWith('completion');
     expect(await screen.findByRole('radio', { name: /March 18, 1 of 1 done/ })).toBeChecked();
@@ -51,8 +52,8 @@ describe('month view', () => {
     await renderApp(history);
     await openDay(/March 2,/);
 
-    await press(/^Walk, Done/);
-    await press(status, 'radio');
+    await pressControl(/^Walk, Done/);
+    await pressControl(status, 'radio');
 
     expect(await screen.findByRole('button', { name: expectedLabel })).toBeVisible();
     expect(await screen.findByRole('radio', { name: /March 2, 0 of 1 done/ })).toBeVisible();
@@ -66,10 +67,10 @@ describe('month view', () => {
     await renderApp({ ...history, records: [walkRecord, second] });
     await openDay(/March 2,/);
 
-    await press(/^Walk, Done/);
-    await press('Edit note 2');
+    await pressControl(/^Walk, Done/);
+    await pressControl('Edit note 2');
     await enterText('Note', 'Corrected');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByText('Corrected')).toBeVisible();
     expect(await screen.findByText('Stopped at the Café')).toBeVisible();
@@ -78,9 +79,9 @@ describe('month view', () => {
   describe('with a note being typed', () => {
     async function typeNote() {
       const runtime = await renderApp({ now: '2027-03-18T23:59', routines: [stretch] });
-      await press('Calendar', 'tab');
-      await press('Stretch, To do');
-      await press('Add a note or photo');
+      await pressControl('Calendar', 'tab');
+      await pressControl('Stretch, To do');
+      await pressControl('Add a note or photo');
       await enterText('Note', 'Late');
       return runtime;
     }
@@ -94,8 +95,8 @@ describe('month view', () => {
         ).toHaveLength(2),
       );
 
-      await press('Save');
-      await press(/March 18,/, 'radio');
+      await pressControl('Save');
+      await pressControl(/March 18,/, 'radio');
 
       expect(await screen.findByRole('button', { name: 'Stretch, No entry, Late' })).toBeVisible();
     });
@@ -112,10 +113,10 @@ describe('month view', () => {
 
   it('marks today as rested', async () => {
     const runtime = await renderApp({ now, routines: [stretch] });
-    await press('Calendar', 'tab');
+    await pressControl('Calendar', 'tab');
 
-    await press('Stretch, To do');
-    await press('Rested', 'radio');
+    await pressControl('Stretch, To do');
+    await pressControl('Rested', 'radio');
 
     expect(await screen.findByRole('radio', { name: /March 18, Rested/ })).toBeVisible();
     expect(await readRows(runtime, 'occurrences')).toMatchObject([{ status: 'rested' }]);
@@ -125,7 +126,7 @@ describe('month view', () => {
     await renderApp({ now, routines: [stretch] });
     await openDay(/March 19/);
 
-    await press('Stretch, Planned');
+    await pressControl('Stretch, Planned');
 
     expect(await screen.findByText(/when the day comes/)).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Done' })).toBeNull();
@@ -136,7 +137,7 @@ describe('month view', () => {
     await openDay(/March 2,/);
     expect(await screen.findByLabelText('Photo not on this phone')).toBeOnTheScreen();
 
-    await press(/^Photo for Walk/);
+    await pressControl(/^Photo for Walk/);
 
     expect(await screen.findByText('Walk · Tue, Mar 2')).toBeOnTheScreen();
     expect(screen.queryByTestId('viewerPhoto')).toBeNull();
@@ -147,28 +148,28 @@ describe('journal', () => {
   it('finds a note without its accent and opens its day', async () => {
     const other = createRecord(walkOccurrence, { note: 'Rain' });
     await renderApp({ ...history, records: [walkRecord, other] });
-    await press('Calendar', 'tab');
-    await press('Search notes');
+    await pressControl('Calendar', 'tab');
+    await pressControl('Search notes');
     await screen.findByText('Rain');
 
     await enterText('Search notes', 'cafe');
     await waitFor(() => expect(screen.queryByText('Rain')).toBeNull());
-    await press(/Stopped at the Café/);
+    await pressControl(/Stopped at the Café/);
 
     expect(await screen.findByRole('button', { name: /^Walk, Done/ })).toBeVisible();
   });
 
   it('loads again after a failed read', async () => {
     const { services } = await renderApp(history);
-    await press('Calendar', 'tab');
+    await pressControl('Calendar', 'tab');
     await screen.findByRole('button', { name: 'Stretch, To do' });
-    services.reportError.mockImplementation(() => undefined);
+    silenceErrorReports(services);
     const querySpy = jest.spyOn(services.sqlite, 'query').mockRejectedValue(new Error('I/O error'));
 
-    await press('Journal', 'radio');
+    await pressControl('Journal', 'radio');
     await screen.findByText("Couldn't load this");
     querySpy.mockRestore();
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Stopped at the Café')).toBeVisible();
   });
@@ -178,8 +179,8 @@ describe('routine detail', () => {
   async function openWalkDetail() {
     const runtime = await renderApp(history);
     await openDay(/March 2,/);
-    await press(/^Walk, Done/);
-    await press('View history');
+    await pressControl(/^Walk, Done/);
+    await pressControl('View history');
     await screen.findByText('Best streak');
     return runtime;
   }
@@ -187,7 +188,7 @@ describe('routine detail', () => {
   it('opens the journal filtered to the routine', async () => {
     await openWalkDetail();
 
-    await press('See all');
+    await pressControl('See all');
 
     expect(await screen.findByRole('checkbox', { name: 'Walk' })).toBeChecked();
   });

@@ -2,14 +2,14 @@ import { generateDemoSeed } from '@Dev/seeds/demoSeed';
 import { doubleTap } from '@Test/support/doubleTap';
 import { createOccurrence, createRoutine } from '@Test/support/factories';
 import { createHistory } from '@Test/support/histories';
-import { press, relaunchApp, renderApp } from '@Test/support/renderApp';
+import { pressControl, relaunchApp, renderApp } from '@Test/support/renderApp';
 import { insertRows, readRows } from '@Test/support/testRuntime';
 import { act, screen } from '@testing-library/react-native';
 
 async function openInsights(pattern: string, now: string) {
   const { routine, occurrences } = createHistory(pattern);
   const runtime = await renderApp({ now, routines: [routine], occurrences });
-  await press('Insights', 'tab');
+  await pressControl('Insights', 'tab');
   return runtime;
 }
 
@@ -29,7 +29,7 @@ it('acceptance check 12: with 3 days of data the suggestion needs 7 days', async
 
 it('shows the counts of a tapped bar, with a dash for a zero denominator', async () => {
   await openInsights('xrx', '2027-03-04T08:00');
-  await press('Tuesday, March 2: 1 rested');
+  await pressControl('Tuesday, March 2: 1 rested');
   expect(screen.getByText('Tue, Mar 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Completion rate —')).toBeOnTheScreen();
 });
@@ -38,12 +38,12 @@ it('applies the suggestion, keeps it applied over a relaunch, and undoes it', as
   const runtime = await openInsights('xxxx.xx '.repeat(4), '2027-03-29T08:00');
   const evidence = 'You did 0 of the last 4 Fridays, and 24 of 28 days overall.';
   expect(await screen.findByText(evidence)).toBeOnTheScreen();
-  await press('Remove Friday');
+  await pressControl('Remove Friday');
   await screen.findByText('Stretch is lighter now');
 
   await relaunchApp(runtime);
-  await press('Insights', 'tab');
-  await press('Undo');
+  await pressControl('Insights', 'tab');
+  await pressControl('Undo');
   expect(await screen.findByText('Take Friday off Stretch')).toBeOnTheScreen();
 });
 
@@ -57,7 +57,7 @@ it('does not undo the suggestion with the second tap of a double tap', async () 
 
 it("explains why Routine detail's rate is below the trend's while today is pending", async () => {
   await openInsights('xxx', '2027-03-04T08:00');
-  await press(/^Stretch, Steady, 100%/);
+  await pressControl(/^Stretch, Steady, 100%/);
 
   await screen.findByText('This week');
   expect(screen.getByText('75%')).toBeOnTheScreen();
@@ -66,7 +66,7 @@ it("explains why Routine detail's rate is below the trend's while today is pendi
 
 it('returns to the current period after all data is deleted', async () => {
   const runtime = await openInsights('xxxxxxx xxx', '2027-03-10T20:00');
-  await press('Previous week');
+  await pressControl('Previous week');
   await screen.findByText('7 of 7 completed');
   const routine = createRoutine({ createdAt: '2027-03-10' });
   const occurrences = [createOccurrence(routine, '2027-03-10')];
@@ -79,7 +79,7 @@ it('returns to the current period after all data is deleted', async () => {
 
 it('shows a suggestion and all three labels for the demo seed', async () => {
   await renderApp({ now: '2027-03-18T09:41', ...generateDemoSeed('2027-03-18') });
-  await press('Insights', 'tab');
+  await pressControl('Insights', 'tab');
   expect(await screen.findByText('Take Friday off Strength')).toBeOnTheScreen();
   for (const label of ['Taking root', 'Steady', 'Slipping']) {
     expect(screen.getAllByText(label)).not.toHaveLength(0);
@@ -88,8 +88,8 @@ it('shows a suggestion and all three labels for the demo seed', async () => {
 
 it("opens Routine detail with the label of an earlier period's row", async () => {
   await openInsights('xxxxxxx xxx.... xxxxxxx', '2027-03-21T20:00');
-  await press('Previous week');
-  await press(/^Stretch, Slipping/);
+  await pressControl('Previous week');
+  await pressControl(/^Stretch, Slipping/);
   await screen.findByRole('button', { name: 'Back' });
   expect(await screen.findByText('Slipping')).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
 import { useIsLaunchSyncPending } from '@Hooks/useIsLaunchSyncPending';
 import { doubleTap } from '@Test/support/doubleTap';
 import { createDailyOccurrences, createOccurrence, createRoutine } from '@Test/support/factories';
-import { press, relaunchApp, renderApp, resumeApp } from '@Test/support/renderApp';
+import { pressControl, relaunchApp, renderApp, resumeApp } from '@Test/support/renderApp';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 import { setTimeZone } from '@Test/support/timeZone';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { simulateFullDisk } from '../support/faults';
 
 jest.mock('@Hooks/useIsLaunchSyncPending');
 
@@ -31,10 +32,10 @@ it('acceptance check 5: a day moved to tomorrow is a makeup and is not asked aga
   const firstLaunch = await renderApp({ now: NOW, routines: [sinceYesterday] });
   expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
 
-  await press('Missed it');
-  await press(/^Move once/);
+  await pressControl('Missed it');
+  await pressControl(/^Move once/);
   await screen.findByRole('button', { name: 'Tomorrow', disabled: false });
-  await press('Tomorrow');
+  await pressControl('Tomorrow');
   await screen.findByText('Makeup added for Thu, Mar 11');
   const secondLaunch = await relaunchApp(firstLaunch);
   await expectNoCard();
@@ -56,8 +57,8 @@ it('acceptance check 6: resting yesterday keeps a 3-day streak, and today makes 
   });
   expect(await screen.findByText(/keeps your 3-day streak/)).toBeOnTheScreen();
 
-  await press('Rested');
-  await press('Stretch', 'checkbox');
+  await pressControl('Rested');
+  await pressControl('Stretch', 'checkbox');
 
   expect(await screen.findByRole('button', { name: /^Stretch, .*streak 4$/ })).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ it('asks about one occurrence at a time, and marks only the visible one as promp
   await waitFor(async () => expect(await listPromptedDates(runtime)).toEqual(['2027-03-09']));
   expect(screen.queryByText(/Rested on all/)).not.toBeOnTheScreen();
 
-  await press('Did it');
+  await pressControl('Did it');
 
   expect(await screen.findByText('Mon, Mar 8 · 2 of 3')).toBeOnTheScreen();
   await waitFor(async () =>
@@ -81,7 +82,7 @@ it('offers "Rested on all" with more than three waiting', async () => {
   const routines = [createRoutine({ createdAt: '2027-03-06' })];
   const runtime = await renderApp({ now: NOW, routines });
 
-  await press('Rested on all 4');
+  await pressControl('Rested on all 4');
 
   await screen.findByText('A fresh start');
   const rows = await readRows(runtime, 'occurrences');
@@ -91,7 +92,7 @@ it('offers "Rested on all" with more than three waiting', async () => {
 it('leaves a dismissed occurrence unsettled and does not ask again', async () => {
   const runtime = await renderApp({ now: NOW, routines: [sinceYesterday] });
 
-  await press('Leave this day blank');
+  await pressControl('Leave this day blank');
   await relaunchApp(runtime);
 
   await expectNoCard();
@@ -101,8 +102,8 @@ it('leaves a dismissed occurrence unsettled and does not ask again', async () =>
 it('keeps missed without a resolution when the choices are closed', async () => {
   const runtime = await renderApp({ now: NOW, routines: [sinceYesterday] });
 
-  await press('Missed it');
-  await press('Close');
+  await pressControl('Missed it');
+  await pressControl('Close');
 
   await screen.findByText('A fresh start');
   expect(await readRows(runtime, 'occurrences')).toMatchObject([
@@ -112,7 +113,7 @@ it('keeps missed without a resolution when the choices are closed', async () => 
 
 it('picks no date with the second tap of a double tap on "Move once"', async () => {
   const runtime = await renderApp({ now: NOW, routines: [sinceYesterday] });
-  await press('Missed it');
+  await pressControl('Missed it');
 
   await doubleTap(/^Move once/, 'Tomorrow');
 
@@ -122,11 +123,11 @@ it('picks no date with the second tap of a double tap on "Move once"', async () 
 it('returns to the choices when midnight makes the day too old to move', async () => {
   const wednesdays = createRoutine({ repeatType: 'weekdays', weekdays: [3] });
   const runtime = await renderApp({ now: '2027-03-10T23:59', routines: [wednesdays] });
-  await press('Calendar', 'tab');
-  await press(/March 3,/, 'radio');
-  await press('Stretch, No entry');
-  await press('Missed', 'radio');
-  await press(/^Move once/);
+  await pressControl('Calendar', 'tab');
+  await pressControl(/March 3,/, 'radio');
+  await pressControl('Stretch, No entry');
+  await pressControl('Missed', 'radio');
+  await pressControl(/^Move once/);
 
   await resumeApp(runtime, '2027-03-11T00:01');
 
@@ -137,8 +138,8 @@ it('returns to the choices when midnight makes the day too old to move', async (
 it('asks nothing more about a routine that is turned off', async () => {
   const runtime = await renderApp({ now: NOW, routines: [createRoutine()] });
 
-  await press('Missed it');
-  await press(/^Turn off/);
+  await pressControl('Missed it');
+  await pressControl(/^Turn off/);
 
   expect(await screen.findByText(/Your routines are turned off/)).toBeOnTheScreen();
   expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen();
@@ -157,10 +158,9 @@ it('closes the card when an answer arrives from elsewhere', async () => {
 it('keeps the card and shows an error when the answer cannot be saved', async () => {
   const { services } = await renderApp({ now: NOW, routines: [sinceYesterday] });
   await screen.findByText(QUESTION);
-  services.reportError.mockImplementation(() => undefined);
-  services.sqlite.writeError = new Error('SQLITE_FULL');
+  simulateFullDisk(services);
 
-  await press('Did it');
+  await pressControl('Did it');
 
   expect(await screen.findByText(/Couldn't save that/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Did it' })).toBeEnabled();
@@ -172,7 +172,7 @@ it('waits for the quote to be dismissed', async () => {
   await expectNoCard();
   expect(await listPromptedDates(runtime)).toEqual([]);
 
-  await press('Dismiss');
+  await pressControl('Dismiss');
 
   expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
 });
@@ -188,13 +188,13 @@ it('waits for the launch sync', async () => {
 
 it('waits until Today is focused', async () => {
   const runtime = await renderApp({ now: '2027-03-09T08:00', routines: [sinceYesterday] });
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   await resumeApp(runtime, NOW);
   await screen.findByText('Wednesday, March 10', { includeHiddenElements: true });
   expect(screen.queryByText(QUESTION, { includeHiddenElements: true })).not.toBeOnTheScreen();
   expect(await listPromptedDates(runtime)).toEqual([]);
 
-  await press('Today', 'tab');
+  await pressControl('Today', 'tab');
 
   expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
 });

@@ -1,13 +1,14 @@
 import { createRoutine } from '@Test/support/factories';
-import { enterText, press, renderApp, resumeApp } from '@Test/support/renderApp';
+import { enterText, pressControl, renderApp, resumeApp } from '@Test/support/renderApp';
 import { insertRows, readLiveRows, readRows } from '@Test/support/testRuntime';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { simulateFullDisk } from '../support/faults';
 
 const routine = createRoutine();
 
 async function completeAndType(note: string, now?: string) {
   const runtime = await renderApp({ now, routines: [routine] });
-  await press(/Stretch/, 'checkbox');
+  await pressControl(/Stretch/, 'checkbox');
   await enterText('Note', note);
   return runtime;
 }
@@ -16,7 +17,7 @@ it('saves the note and says why there is no photo when the camera is denied', as
   const runtime = await completeAndType('10 min');
   runtime.services.photoPicker.pick.mockResolvedValue({ status: 'denied' });
 
-  await press('Camera');
+  await pressControl('Camera');
 
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   expect(await readLiveRows(runtime, 'records')).toMatchObject([
@@ -26,10 +27,9 @@ it('saves the note and says why there is no photo when the camera is denied', as
 
 it('shows an error and keeps the note when the write fails', async () => {
   const { services } = await completeAndType('10 min');
-  services.sqlite.writeError = new Error('SQLITE_FULL');
-  services.reportError.mockImplementation(() => undefined);
+  simulateFullDisk(services);
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText(/Couldn't save that/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('10 min');
@@ -39,7 +39,7 @@ it('says so and keeps the text when the routine was deleted on another device', 
   const runtime = await completeAndType('10 min');
   await act(() => insertRows(runtime, { routines: [{ ...routine, deleted: true }] }));
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('This was deleted on another device')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('10 min');
@@ -56,8 +56,8 @@ it('shows the count and an error for a note past the limit', async () => {
 it('asks before skipping a typed note', async () => {
   await completeAndType('10 min');
 
-  await press('Skip');
-  await press('Keep editing');
+  await pressControl('Skip');
+  await pressControl('Keep editing');
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('10 min');
 });
@@ -66,7 +66,7 @@ it('saves a note begun before midnight to the earlier day', async () => {
   const runtime = await completeAndType('Just in time', '2027-03-01T23:59');
   await resumeApp(runtime, '2027-03-02T00:01');
 
-  await press('Save');
+  await pressControl('Save');
 
   const [occurrence] = await readRows(runtime, 'occurrences');
   expect(occurrence?.date).toBe('2027-03-01');

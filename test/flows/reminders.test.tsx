@@ -1,6 +1,6 @@
 import { createFakeServices } from '@Test/fakes/fakeServices';
 import { createEvent, createRoutine } from '@Test/support/factories';
-import { enterText, press, renderApp, resumeApp } from '@Test/support/renderApp';
+import { enterText, pressControl, renderApp, resumeApp } from '@Test/support/renderApp';
 import { readRows } from '@Test/support/testRuntime';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { ReminderPermission } from '@Types/reminders';
@@ -18,11 +18,11 @@ function createTap(notificationId: string) {
 }
 
 async function addRoutineWithReminder() {
-  await press('Add');
-  await press('Routine');
+  await pressControl('Add');
+  await pressControl('Routine');
   await enterText('Name', 'Stretch');
-  await press(/^Reminder/, 'switch');
-  await press('Save');
+  await pressControl(/^Reminder/, 'switch');
+  await pressControl('Save');
 }
 
 it('acceptance check 8: a reminder saves while denied, and a banner explains', async () => {
@@ -36,9 +36,9 @@ it('acceptance check 8: a reminder saves while denied, and a banner explains', a
   expect(await readRows(runtime, 'routines')).toMatchObject([{ reminderTime: '08:00' }]);
   expect(scheduler.pendingRequests).toEqual([]);
 
-  await press('Settings', 'tab');
+  await pressControl('Settings', 'tab');
   expect(await screen.findByText('Turned off in system settings')).toBeOnTheScreen();
-  await press(/Reminders are off/);
+  await pressControl(/Reminders are off/);
   expect(scheduler.openSettings).toHaveBeenCalledWith('notifications');
 });
 
@@ -80,7 +80,7 @@ it("opens a tapped event over a quick action's editor, and keeps that editor's i
 
   await act(async () => services.reminderScheduler.emit(createTap(`event:${event.id}:2027-03-01`)));
   await screen.findByDisplayValue('Dentist');
-  await press('Close');
+  await pressControl('Close');
 
   expect(await screen.findByDisplayValue('Haircut')).toBeOnTheScreen();
 });

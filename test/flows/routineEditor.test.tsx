@@ -1,9 +1,10 @@
 import { isScheduledOnDate } from '@Domain/schedule';
 import { deleteRoutine, updateRoutine } from '@Store/routineActions';
 import { createRoutine } from '@Test/support/factories';
-import { enterText, press, renderApp } from '@Test/support/renderApp';
+import { enterText, pressControl, renderApp } from '@Test/support/renderApp';
 import { readRows } from '@Test/support/testRuntime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { simulateFullDisk } from '../support/faults';
 
 /** A Monday. */
 const NOW = '2027-03-15T09:00';
@@ -11,16 +12,16 @@ const routine = createRoutine({ createdAt: '2027-03-15' });
 
 async function openNewRoutine() {
   const runtime = await renderApp({ now: NOW });
-  await press('Add');
-  await press('Routine');
+  await pressControl('Add');
+  await pressControl('Routine');
   return runtime;
 }
 
 async function openRoutine(editedRoutine = routine) {
   const runtime = await renderApp({ now: NOW, routines: [editedRoutine] });
-  await press('Routines and events');
+  await pressControl('Routines and events');
   await screen.findByRole('button', { name: 'History of Stretch' });
-  await press(/^Stretch,/);
+  await pressControl(/^Stretch,/);
   await screen.findByLabelText('Name');
   return runtime;
 }
@@ -33,11 +34,11 @@ it('acceptance check 1: a new routine is on Today under its new category with st
   await openNewRoutine();
 
   await enterText('Name', 'Stretch');
-  await press('New category');
+  await pressControl('New category');
   await enterText('Category name', 'Morning');
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByRole('radio', { name: 'Morning' })).toBeChecked();
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('button', { name: /^Stretch,.*streak 0$/ })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Morning' })).toBeOnTheScreen();
@@ -46,8 +47,8 @@ it('acceptance check 1: a new routine is on Today under its new category with st
 it('shows each error beside its field and saves nothing', async () => {
   const runtime = await openNewRoutine();
 
-  await press('On chosen days', 'radio');
-  await press('Save');
+  await pressControl('On chosen days', 'radio');
+  await pressControl('Save');
   expect(await screen.findByText("This can't be empty.")).toBeOnTheScreen();
   await enterText('Name', 'a'.repeat(61));
 
@@ -72,14 +73,13 @@ it('writes one row for two fast taps on Save', async () => {
 
 it('shows an error after a failed write, and keeps the input for a retry', async () => {
   const runtime = await openNewRoutine();
-  runtime.services.reportError.mockImplementation(() => undefined);
-  runtime.services.sqlite.writeError = new Error('SQLITE_FULL');
+  simulateFullDisk(runtime.services);
   await enterText('Name', 'Stretch');
 
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText(/^Couldn't save that/)).toBeOnTheScreen();
   runtime.services.sqlite.writeError = null;
-  await press('Save');
+  await pressControl('Save');
 
   await waitForEditorToClose();
   expect(await readRows(runtime, 'routines')).toMatchObject([{ name: 'Stretch' }]);
@@ -89,11 +89,11 @@ it('asks before closing with unsaved changes', async () => {
   const runtime = await openRoutine();
   await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Yoga'));
 
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Yoga');
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
 
   await waitForEditorToClose();
   expect(await readRows(runtime, 'routines')).toMatchObject([{ name: 'Stretch' }]);
@@ -102,11 +102,11 @@ it('asks before closing with unsaved changes', async () => {
 it('applies a schedule edit from today, and previews the next reminder', async () => {
   const runtime = await openRoutine(createRoutine({ weekdays: [1] }));
 
-  await press('Reminder', 'switch');
+  await pressControl('Reminder', 'switch');
   expect(await screen.findByText('Next: Mon, Mar 22')).toBeOnTheScreen();
-  await press('Tuesday', 'checkbox');
+  await pressControl('Tuesday', 'checkbox');
   expect(await screen.findByText('Next: tomorrow')).toBeOnTheScreen();
-  await press('Save');
+  await pressControl('Save');
 
   await waitForEditorToClose();
   const routines = await readRows(runtime, 'routines');
@@ -121,7 +121,7 @@ it('keeps a change that arrives while the editor is open', async () => {
   await enterText('Name', 'Yoga');
 
   await act(() => updateRoutine(runtime, routine.id, { reminderTime: '21:00', active: false }));
-  await press('Save');
+  await pressControl('Save');
 
   await waitForEditorToClose();
   expect(await readRows(runtime, 'routines')).toMatchObject([
@@ -135,18 +135,18 @@ it('says so when the routine is deleted elsewhere, and saves the input as a new 
 
   await act(() => deleteRoutine(runtime, routine.id));
   expect(await screen.findByText('This was deleted on another device')).toBeOnTheScreen();
-  await press('Save as new');
+  await pressControl('Save as new');
 
   expect(await screen.findByRole('button', { name: 'Yoga, Every day' })).toBeOnTheScreen();
 });
 
 it('skips the detail screen of a routine after deleting it', async () => {
   await renderApp({ now: NOW, routines: [routine] });
-  await press(/^Stretch,/);
-  await press('Edit routine');
+  await pressControl(/^Stretch,/);
+  await pressControl('Edit routine');
 
-  await press('Delete routine');
-  await press('Delete');
+  await pressControl('Delete routine');
+  await pressControl('Delete');
 
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
   expect(await screen.findByText('No routines yet')).toBeOnTheScreen();

@@ -1,8 +1,9 @@
 import { addDays } from '@Domain/dates';
 import { createCategory, createEvent, createRoutine } from '@Test/support/factories';
-import { enterText, press, renderApp } from '@Test/support/renderApp';
+import { enterText, pressControl, renderApp } from '@Test/support/renderApp';
 import { readRows, type TestRuntimeOptions } from '@Test/support/testRuntime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { simulateFullDisk } from '../support/faults';
 
 const TODAY = '2027-03-15';
 const morning = createCategory({ name: 'Morning', sortIndex: 1024 });
@@ -10,7 +11,7 @@ const evening = createCategory({ name: 'Evening', sortIndex: 2048 });
 
 async function openRoutinesAndEvents(options: TestRuntimeOptions = {}) {
   const runtime = await renderApp({ now: `${TODAY}T10:00`, ...options });
-  await press('Routines and events');
+  await pressControl('Routines and events');
   return runtime;
 }
 
@@ -49,16 +50,16 @@ it('moves a routine into an empty category', async () => {
 describe('events', () => {
   it('warns about a reminder time that has passed, until the date is later', async () => {
     const runtime = await openRoutinesAndEvents();
-    await press('Events', 'radio');
-    await press('Add an event');
+    await pressControl('Events', 'radio');
+    await pressControl('Add an event');
     await enterText('Title', 'Dentist');
 
-    await press('Same day at 09:00', 'radio');
+    await pressControl('Same day at 09:00', 'radio');
     expect(await screen.findByText('That reminder time has passed')).toBeOnTheScreen();
     runtime.services.datePicker.open.mockResolvedValueOnce('2027-03-16');
-    await press('Date');
+    await pressControl('Date');
     expect(screen.queryByText('That reminder time has passed')).not.toBeOnTheScreen();
-    await press('Save');
+    await pressControl('Save');
 
     const name = 'Dentist, Tomorrow, All day, Same day at 09:00';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
@@ -66,11 +67,11 @@ describe('events', () => {
 
   it('deletes an event after a confirmation', async () => {
     await openRoutinesAndEvents({ events: [createEvent({ date: '2027-03-20' })] });
-    await press('Events', 'radio');
-    await press(/^Dentist,/);
+    await pressControl('Events', 'radio');
+    await pressControl(/^Dentist,/);
 
-    await press('Delete event');
-    await press('Delete');
+    await pressControl('Delete event');
+    await pressControl('Delete');
 
     expect(await screen.findByText('Nothing coming up')).toBeOnTheScreen();
   });
@@ -80,11 +81,11 @@ describe('events', () => {
       createEvent({ title: `Event ${index}`, date: addDays(TODAY, -1 - index) }),
     );
     const { services } = await openRoutinesAndEvents({ events });
-    await press('Events', 'radio');
+    await pressControl('Events', 'radio');
     await screen.findByText('Nothing coming up');
     services.sqlite.readRowCount = 0;
 
-    await press('Past', 'radio');
+    await pressControl('Past', 'radio');
     await screen.findByRole('button', { name: /^Event 0, Yesterday/ });
     expect(services.sqlite.readRowCount).toBe(40);
     fireEvent(screen.getByTestId('event-list'), 'endReached');
@@ -96,7 +97,7 @@ describe('events', () => {
 describe('categories', () => {
   async function openCategoryManager(options: TestRuntimeOptions = {}) {
     const runtime = await openRoutinesAndEvents({ categories: [morning, evening], ...options });
-    await press(/^Categories/);
+    await pressControl(/^Categories/);
     return runtime;
   }
 
@@ -113,8 +114,7 @@ describe('categories', () => {
 
   it('restores the order when the move cannot be saved', async () => {
     const { services } = await openCategoryManager();
-    services.reportError.mockImplementation(() => undefined);
-    services.sqlite.writeError = new Error('SQLITE_FULL');
+    simulateFullDisk(services);
 
     await moveRowUp(/^Evening,/);
 
@@ -124,14 +124,14 @@ describe('categories', () => {
 
   it('renames and recolors a category, but not to a name in use', async () => {
     const runtime = await openCategoryManager();
-    await press(/^Evening,/);
+    await pressControl(/^Evening,/);
 
     await enterText('Category name', 'morning');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText('Another category has this name.')).toBeOnTheScreen();
     await enterText('Category name', 'Night');
-    await press('Teal', 'radio');
-    await press('Save');
+    await pressControl('Teal', 'radio');
+    await pressControl('Save');
 
     await screen.findByRole('button', { name: /^Night,/ });
     expect(await readRows(runtime, 'categories')).toContainEqual(
@@ -144,10 +144,10 @@ describe('categories', () => {
       routines: [createRoutine({ categoryId: morning.id, active: false })],
     });
 
-    await press('Morning, 1 routine');
-    await press('Delete category');
-    await press('Move and delete');
-    await press('Back');
+    await pressControl('Morning, 1 routine');
+    await pressControl('Delete category');
+    await pressControl('Move and delete');
+    await pressControl('Back');
 
     expect(await screen.findByRole('heading', { name: 'Uncategorized' })).toBeOnTheScreen();
     expect(screen.queryByRole('heading', { name: 'Morning' })).not.toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { createTheme } from '@Constants/theme';
 import { selectDailyQuote } from '@Locales/dailyQuote';
 import { createFakeServices } from '@Test/fakes/fakeServices';
-import { press, relaunchApp, renderApp, resumeApp } from '@Test/support/renderApp';
+import { pressControl, relaunchApp, renderApp, resumeApp } from '@Test/support/renderApp';
 import { setTimeZone } from '@Test/support/timeZone';
 import { screen, waitFor } from '@testing-library/react-native';
 
@@ -13,8 +13,8 @@ function getQuoteText(language: 'en' | 'ja', date: string): string {
 
 async function selectNavy(services = createFakeServices()) {
   const runtime = await renderApp({ services });
-  await press('Settings', 'tab');
-  await press('Navy', 'radio');
+  await pressControl('Settings', 'tab');
+  await pressControl('Navy', 'radio');
   return runtime;
 }
 
@@ -43,7 +43,7 @@ describe('theme', () => {
     services.appIcon.closesAppOnChange = true;
 
     const { settingsStore } = await selectNavy(services);
-    await press('Keep this icon');
+    await pressControl('Keep this icon');
 
     expect(settingsStore.getState().theme).toBe('navy');
     expect(services.appIcon.setIcon).not.toHaveBeenCalled();
@@ -52,8 +52,8 @@ describe('theme', () => {
   it('passes a dark appearance on to the system', async () => {
     const { services } = await renderApp();
 
-    await press('Settings', 'tab');
-    await press('Dark', 'radio');
+    await pressControl('Settings', 'tab');
+    await pressControl('Dark', 'radio');
 
     const backgroundColor = createTheme('burgundy', 'dark').colors.background;
     await waitFor(() =>
@@ -80,9 +80,9 @@ describe('language', () => {
       settings: { isQuoteEnabled: true, lastQuoteDate: '2027-03-01' },
     });
 
-    await press('Settings', 'tab');
-    await press(/Language/);
-    await press('日本語', 'radio');
+    await pressControl('Settings', 'tab');
+    await pressControl(/Language/);
+    await pressControl('日本語', 'radio');
     for (const name of ['今日', 'カレンダー', '分析', '設定']) {
       expect(await screen.findByRole('tab', { name })).toBeOnTheScreen();
     }
@@ -95,7 +95,7 @@ describe('language', () => {
 describe('launch quote', () => {
   it('appears once a day', async () => {
     const runtime = await renderApp({ settings: { isQuoteEnabled: true } });
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     await relaunchApp(runtime, '2027-03-01T20:00');
 
@@ -106,28 +106,28 @@ describe('launch quote', () => {
     const runtime = await renderApp({
       settings: { isQuoteEnabled: true, lastQuoteDate: '2027-03-01' },
     });
-    await press('Add');
-    await press('Routine');
+    await pressControl('Add');
+    await pressControl('Routine');
 
     await resumeApp(runtime, '2027-03-02T08:00');
     expect(
       screen.queryByText(getQuoteText('en', '2027-03-02'), { includeHiddenElements: true }),
     ).toBeNull();
 
-    await press('Close');
+    await pressControl('Close');
     expect(await screen.findByText(getQuoteText('en', '2027-03-02'))).toBeOnTheScreen();
   });
 });
 
 it('reloads after a time-zone change, once no editor is open', async () => {
   const runtime = await renderApp();
-  await press('Add');
-  await press('Routine');
+  await pressControl('Add');
+  await pressControl('Routine');
 
   setTimeZone('Asia/Singapore');
   await resumeApp(runtime);
   expect(runtime.services.lifecycle.reloadApp).not.toHaveBeenCalled();
 
-  await press('Close');
+  await pressControl('Close');
   await waitFor(() => expect(runtime.services.lifecycle.reloadApp).toHaveBeenCalled());
 });

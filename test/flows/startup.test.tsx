@@ -1,12 +1,13 @@
 import { createFakeServices } from '@Test/fakes/fakeServices';
-import { press, renderApp } from '@Test/support/renderApp';
+import { pressControl, renderApp } from '@Test/support/renderApp';
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
+import { silenceErrorReports } from '../support/faults';
 
 function createSilentServices() {
   const services = createFakeServices();
-  services.reportError.mockImplementation(() => undefined);
+  silenceErrorReports(services);
   return services;
 }
 
@@ -19,7 +20,7 @@ it('opens on Today', async () => {
 it('offers a routine and an event behind the create button', async () => {
   await renderApp();
 
-  await press('Add');
+  await pressControl('Add');
 
   expect(await screen.findByRole('button', { name: 'Routine' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Event' })).toBeOnTheScreen();
@@ -31,7 +32,7 @@ it('shows the recovery screen when the database cannot be opened, and retries', 
   render(<App services={services} />);
 
   expect(await screen.findByText("Couldn't open your data")).toBeOnTheScreen();
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByLabelText('Daily quote')).toBeOnTheScreen();
 });
@@ -54,7 +55,7 @@ it('catches a render failure and recovers on retry', async () => {
   render(<App services={services} />);
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByLabelText('Daily quote')).toBeOnTheScreen();
 });

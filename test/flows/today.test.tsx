@@ -7,9 +7,16 @@ import {
   createRecord,
   createRoutine,
 } from '@Test/support/factories';
-import { enterText, press, relaunchApp, renderApp, resumeApp } from '@Test/support/renderApp';
+import {
+  enterText,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  resumeApp,
+} from '@Test/support/renderApp';
 import { readLiveRows, readRows } from '@Test/support/testRuntime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { simulateFullDisk, silenceErrorReports } from '../support/faults';
 
 // Every render of a row renders its icon, so these calls identify the rendered rows.
 jest.mock('@Components/RoutineIcon', () => ({ RoutineIcon: jest.fn(() => null) }));
@@ -74,7 +81,7 @@ it('moves a routine into the next category', async () => {
 it('opens the editor with the name of a starter idea', async () => {
   await renderApp();
 
-  await press('Drink water');
+  await pressControl('Drink water');
 
   expect(await screen.findByDisplayValue('Drink water')).toBeOnTheScreen();
 });
@@ -113,7 +120,7 @@ it('does not offer undo for a second tap that follows the saved completion at on
 it('celebrates the last completion, and opens no sheet when the note sheet is off', async () => {
   await renderApp({ routines: [stretch], settings: WITHOUT_NOTE_SHEET });
 
-  await press('Stretch', 'checkbox');
+  await pressControl('Stretch', 'checkbox');
 
   expect(await screen.findByTestId('celebration')).toBeOnTheScreen();
   expect(screen.getByText('All done for today')).toBeOnTheScreen();
@@ -125,9 +132,9 @@ it('mentions the note and photo before an undo', async () => {
   const record = createRecord(occurrence, { note: '10 min', photoRemoteKey: 'photo-key' });
   await renderApp({ routines: [stretch], occurrences: [occurrence], records: [record] });
 
-  await press('Stretch', 'checkbox');
+  await pressControl('Stretch', 'checkbox');
   expect(await screen.findByText(/its note and photo will be deleted/)).toBeOnTheScreen();
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
   expect(screen.queryByText('10 min')).not.toBeOnTheScreen();
@@ -141,12 +148,12 @@ it('saves a note opened at 23:59 to that day after Today has advanced', async ()
     occurrences: [occurrence],
     records: [createRecord(occurrence)],
   });
-  await press('Add a note to Stretch');
+  await pressControl('Add a note to Stretch');
   await enterText('Note', 'Late');
 
   runtime.services.clock.setNow('2027-03-02T00:01');
   await screen.findByText('Tuesday, March 2', { includeHiddenElements: true });
-  await press('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
   expect(await readLiveRows(runtime, 'records')).toMatchObject([
@@ -184,10 +191,9 @@ it("offers none of the previous day's rows while the new day loads", async () =>
 it('shows an error and stays unchecked when the write fails', async () => {
   const { services } = await renderApp({ routines: [stretch] });
   await screen.findByRole('checkbox');
-  services.reportError.mockImplementation(() => undefined);
-  services.sqlite.writeError = new Error('SQLITE_FULL');
+  simulateFullDisk(services);
 
-  await press('Stretch', 'checkbox');
+  await pressControl('Stretch', 'checkbox');
 
   expect(await screen.findByText(/Couldn't save that/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox')).not.toBeChecked();
@@ -197,14 +203,14 @@ it('shows an error and stays unchecked when the write fails', async () => {
 it('offers a retry when the read fails', async () => {
   const runtime = await renderApp({ routines: [stretch] });
   await screen.findByRole('checkbox');
-  runtime.services.reportError.mockImplementation(() => undefined);
+  silenceErrorReports(runtime.services);
   const querySpy = jest.spyOn(runtime.services.sqlite, 'query');
   querySpy.mockRejectedValue(new Error('SQLITE_IOERR'));
   await resumeApp(runtime, '2027-03-02T07:00');
   await screen.findByText("Couldn't load this");
   querySpy.mockRestore();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('checkbox', { name: 'Stretch' })).toBeOnTheScreen();
 });

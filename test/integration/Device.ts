@@ -11,7 +11,7 @@ import type { AxiosAdapter } from 'axios';
 import type { Interceptor } from '../fakes/FakeNetwork';
 import { createFakeServices, type FakeServices } from '../fakes/fakeServices';
 import { signInAndSync } from '../support/account';
-import { readAllRows } from '../support/backupFiles';
+import { readAllRows } from '../support/testRuntime';
 
 const MAX_JOURNAL_ENTRY_COUNT = 10_000;
 const MAX_SYNC_ROUND_COUNT = 6;

@@ -34,7 +34,7 @@ function createUpdatedAt(offsetMinutes: number) {
   return { updatedAt: new Date(Date.now() + offsetMinutes * MINUTE_MS).toISOString() };
 }
 
-function createEvents(eventCount: number) {
+function createPastEvents(eventCount: number) {
   return Array.from({ length: eventCount }, () => createEvent(createUpdatedAt(-60)));
 }
 
@@ -116,7 +116,7 @@ describe.each([
     });
 
     it('invalidates both tokens and erases the rows on a repeatable account deletion', async () => {
-      await syncChanges({ events: createEvents(1) });
+      await syncChanges({ events: createPastEvents(1) });
       await api.deleteAccount(grant);
       await api.deleteAccount(grant);
       await expect(syncChanges()).rejects.toMatchObject({ status: 401 });
@@ -131,7 +131,7 @@ describe.each([
 
     it('shows an account no rows or photos of another', async () => {
       const key = randomUUID();
-      await syncChanges({ events: createEvents(1) });
+      await syncChanges({ events: createPastEvents(1) });
       await api.uploadPhoto(grant, key, createPhotoBytes('private'));
       grant = await signIn(generateEmail());
       expect((await syncChanges()).changes).toEqual(createChanges());
@@ -144,7 +144,7 @@ describe.each([
       const changes = {
         ...createRoutineRows().changes,
         categories: [createCategory(createUpdatedAt(-60))],
-        events: createEvents(1),
+        events: createPastEvents(1),
       };
       const response = await syncChanges(changes);
       expect(response).toMatchObject({
@@ -158,7 +158,7 @@ describe.each([
     });
 
     it('delivers an old edit that is pushed after the cursor', async () => {
-      const { serverTime } = await syncChanges({ events: createEvents(1) });
+      const { serverTime } = await syncChanges({ events: createPastEvents(1) });
       const events = [createEvent(createUpdatedAt(-10_000))];
       await syncChanges({ events });
       expect((await syncChanges({}, serverTime)).changes.events).toEqual(events);
@@ -229,7 +229,7 @@ describe.each([
       'rejects only the row with %j',
       async (fields) => {
         const invalidEvent = createEvent({ ...createUpdatedAt(-60), ...fields });
-        const events = createEvents(1);
+        const events = createPastEvents(1);
         const { rejectedRows } = await syncChanges({ events: [invalidEvent, ...events] });
         expect(rejectedRows).toMatchObject([
           { collection: 'events', id: invalidEvent.id, status: 422, code: 'invalid_row' },
@@ -239,7 +239,7 @@ describe.each([
     );
 
     it.each([
-      ['too_many_rows', () => createEvents(501)],
+      ['too_many_rows', () => createPastEvents(501)],
       ['payload_too_large', () => [createEvent({ note: 'x'.repeat(MAX_BODY_BYTES) })]],
     ])('stores nothing of a request that fails with %s', async (code, createRows) => {
       await expect(syncChanges({ events: createRows() })).rejects.toMatchObject({
@@ -250,7 +250,7 @@ describe.each([
     });
 
     it('ends a page after the push that reaches 2,000 rows', async () => {
-      for (let index = 0; index < 6; index++) await syncChanges({ events: createEvents(450) });
+      for (let index = 0; index < 6; index++) await syncChanges({ events: createPastEvents(450) });
       const firstPage = await syncChanges();
       const lastPage = await syncChanges({}, firstPage.serverTime);
       expect([firstPage.hasMore, lastPage.hasMore]).toEqual([true, false]);

@@ -12,7 +12,7 @@ import type { CompletionRecord, EntityCollections, OccurrenceKey } from '@Types/
 
 import { dropResponse, respondWith } from '../fakes/FakeNetwork';
 import { createTask } from '../support/backupFiles';
-import { createEvent, createRoutine } from '../support/factories';
+import { createEvent, createRoutine, createEvents } from '../support/factories';
 import { insertRows, readRows } from '../support/testRuntime';
 import {
   type Backend,
@@ -157,7 +157,7 @@ describe.each([
 });
 
 it('a pull of several pages survives a lost response, a restart and an edit', async () => {
-  await insertRows(first.runtime, { events: Array.from({ length: 2600 }, () => createEvent()) });
+  await insertRows(first.runtime, { events: createEvents(2600) });
   await first.sync();
   second.services.network.intercept('POST /sync', (forward) => forward());
   second.services.network.intercept('POST /sync', dropResponse);

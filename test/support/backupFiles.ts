@@ -1,13 +1,11 @@
 import { FileError, type FileProblem } from '@Services/Backup/fileError';
 import type { Task } from '@Services/Backup/task';
 import { createByteSource } from '@Services/Backup/zipReader';
-import type { ActionContext } from '@Services/services';
 import { exportData } from '@Store/Backup/exportActions';
 import { applyRestore, planRestore, type RestorePlan } from '@Store/Backup/restoreActions';
-import type { EntityCollections } from '@Types/entities';
 import { strToU8, zipSync } from 'fflate';
 
-import { readRows, type TestRuntime } from './testRuntime';
+import type { TestRuntime } from './testRuntime';
 
 export const LOOP_HABITS_HEADER =
   'Position,Name,Type,Question,Description,FrequencyNumerator,FrequencyDenominator,Color,Unit,Target Type,Target Value,Archived?,Category';
@@ -60,16 +58,6 @@ export function planRestoreFromBytes(
 
 export async function restoreFromBytes(runtime: TestRuntime, bytes: Uint8Array) {
   return applyRestore(runtime, await planRestoreFromBytes(runtime, bytes), createTask());
-}
-
-export async function readAllRows(runtime: ActionContext): Promise<EntityCollections> {
-  return {
-    categories: await readRows(runtime, 'categories'),
-    routines: await readRows(runtime, 'routines'),
-    occurrences: await readRows(runtime, 'occurrences'),
-    records: await readRows(runtime, 'records'),
-    events: await readRows(runtime, 'events'),
-  };
 }
 
 /** The problem of the `FileError` that `operation` throws, or null when it succeeds. */

@@ -96,3 +96,7 @@ export function createEvent(overrides: Partial<CalendarEvent> = {}): CalendarEve
     ...overrides,
   };
 }
+
+export function createEvents(eventCount: number): CalendarEvent[] {
+  return Array.from({ length: eventCount }, () => createEvent());
+}

@@ -44,7 +44,7 @@ export async function resumeApp({ services }: TestRuntime, now?: string): Promis
 }
 
 /** Waits for a control and taps it. */
-export async function press(name: string | RegExp, role: Role = 'button'): Promise<void> {
+export async function pressControl(name: string | RegExp, role: Role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }

@@ -56,3 +56,13 @@ export async function createTestRuntime(options: TestRuntimeOptions = {}): Promi
   await insertRows(runtime, options);
   return { ...runtime, services };
 }
+
+export async function readAllRows(runtime: ActionContext): Promise<EntityCollections> {
+  return {
+    categories: await readRows(runtime, 'categories'),
+    routines: await readRows(runtime, 'routines'),
+    occurrences: await readRows(runtime, 'occurrences'),
+    records: await readRows(runtime, 'records'),
+    events: await readRows(runtime, 'events'),
+  };
+}

@@ -5,12 +5,12 @@ import {
   createOccurrence,
   createRecord,
   createRoutine,
+  PHOTO_KEY,
 } from '@Test/support/factories';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 
 import { purgeLocalData } from './localPurge';
 
-const PHOTO_KEY = '0b9f6c1e-7d43-4b8a-9c52-3e1a8f6d2b90';
 const routine = createRoutine();
 const occurrence = createOccurrence(routine, '2027-03-01');
 const record = createRecord(occurrence, { note: '10 min', photoRemoteKey: PHOTO_KEY });

@@ -8,6 +8,7 @@ import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntim
 import { saveRecord } from '../recordActions';
 import { getRuntime } from '../runtime';
 import { countUnsentChanges } from './accountQueries';
+import { silenceErrorReports } from '@Test/support/faults';
 
 const OTHER_EMAIL = 'other@example.com';
 const routine = createRoutine();
@@ -50,7 +51,7 @@ describe('tokens', () => {
     expect(requests.map(({ url }) => url)).toEqual(['/auth/refresh', '/sync']);
   });
 
-  it('drops to local mode with the data and the queue when the refresh is rejected', async () => {
+  it('switches to local mode with the data and the queue when the refresh is rejected', async () => {
     await insertRows(device, { events: [createEvent()] });
     cloud.server.revokeAllTokens();
 
@@ -78,7 +79,7 @@ describe('tokens', () => {
   });
 
   it('stays signed in when the token storage cannot be read', async () => {
-    device.services.reportError.mockImplementation(() => undefined);
+    silenceErrorReports(device.services);
     device.services.tokenStorage.read.mockRejectedValueOnce(
       new Error('errSecInteractionNotAllowed'),
     );
@@ -143,7 +144,7 @@ describe('signing in', () => {
     expect(getMode()).toBe('local');
   });
 
-  it('sends no tombstones to another account from a device that looks empty', async () => {
+  it('sends no tombstones to another account from a device that has no live rows', async () => {
     await insertRows(device, { routines: [{ ...routine, deleted: true }] });
 
     expect(await switchAccount()).toEqual({ status: 'signedIn' });

@@ -2,7 +2,12 @@ import { getMakeupKey } from '@Domain/missedDays';
 import { FixedClock } from '@Test/fakes/fakeDeviceServices';
 import { dropResponse, respondWith } from '@Test/fakes/FakeNetwork';
 import { createTestCloud, runBeforeResponse, syncInOrder } from '@Test/support/account';
-import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
+import {
+  createEvent,
+  createOccurrence,
+  createRoutine,
+  createEvents,
+} from '@Test/support/factories';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 
 import { markPrompted, moveOccurrence } from '../missedDayActions';
@@ -28,10 +33,6 @@ beforeEach(async () => {
 async function completeWithNote(device: TestRuntime, note: string, occurrence = march1) {
   const { id } = await completeOccurrence(device, occurrence);
   await saveRecord(device, { recordId: id, occurrence }, { note });
-}
-
-function createEvents(count: number) {
-  return Array.from({ length: count }, () => createEvent());
 }
 
 describe('conflicts', () => {

@@ -118,7 +118,7 @@ describe('signed in', () => {
     expect(await countSyncRequests(1)).toBe(1);
   });
 
-  it('gives a sync request 15 seconds', () => {
+  it('sets a timeout of 15 seconds on a sync request', () => {
     expect(device.services.network.requests.at(-1)).toMatchObject({
       url: '/sync',
       timeout: 15_000,

@@ -6,7 +6,6 @@ import {
   createZip,
   exportToBytes,
   planRestoreFromBytes,
-  readAllRows,
   restoreFromBytes,
 } from '@Test/support/backupFiles';
 import {
@@ -23,7 +22,7 @@ import {
   createRecord,
   PHOTO_KEY,
 } from '@Test/support/factories';
-import { createTestRuntime, insertRows, readRows } from '@Test/support/testRuntime';
+import { createTestRuntime, insertRows, readRows, readAllRows } from '@Test/support/testRuntime';
 import { unzipSync } from 'fflate';
 
 import { setOccurrenceStatus } from '../occurrenceActions';

@@ -4,11 +4,10 @@ import {
   createTask,
   createZip,
   planRestoreFromBytes,
-  readAllRows,
 } from '@Test/support/backupFiles';
 import { createBackedUpDevice, record, routine, rows } from '@Test/support/backupScenario';
 import { createEvent, PHOTO_KEY } from '@Test/support/factories';
-import { createTestRuntime } from '@Test/support/testRuntime';
+import { createTestRuntime, readAllRows } from '@Test/support/testRuntime';
 
 import { applyRestore } from './restoreActions';
 

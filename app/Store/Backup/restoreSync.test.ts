@@ -5,7 +5,6 @@ import {
   createLoopZip,
   createTask,
   exportToBytes,
-  readAllRows,
   restoreFromBytes,
 } from '@Test/support/backupFiles';
 import {
@@ -20,6 +19,7 @@ import {
   insertRows,
   readRows,
   type TestRuntime,
+  readAllRows,
 } from '@Test/support/testRuntime';
 
 import { fetchMissingPhotos } from './exportActions';

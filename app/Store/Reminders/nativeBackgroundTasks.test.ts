@@ -9,6 +9,7 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { defineBackgroundTasks } from './nativeBackgroundTasks';
+import { silenceErrorReports } from '@Test/support/faults';
 
 jest.mock('expo-notifications', () =>
   jest
@@ -50,7 +51,7 @@ it('replans without an interface', async () => {
 
 it('fails the replan task when the database cannot be opened', async () => {
   const services = createFakeServices();
-  services.reportError.mockImplementation(() => undefined);
+  silenceErrorReports(services);
   services.openSqlite.mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'));
   defineBackgroundTasks(services);
 

@@ -10,6 +10,7 @@ import { completeOccurrence, undoCompletion } from '../occurrenceActions';
 import { updateRoutine } from '../routineActions';
 import { updateSettings } from '../settingsStore';
 import { getRegularKey } from '@Domain/occurrenceId';
+import { silenceErrorReports } from '@Test/support/faults';
 
 const routine = createRoutine({ reminderTime: '08:00' });
 const options = { now: '2027-03-01T07:00', routines: [routine] };
@@ -149,7 +150,7 @@ describe('replanning', () => {
   it('reports a failed run and retries on the next trigger', async () => {
     const services = createFakeServices(options.now);
     const error = new Error('schedule failed');
-    services.reportError.mockImplementation(() => undefined);
+    silenceErrorReports(services);
     services.reminderScheduler.schedule.mockRejectedValueOnce(error);
     const runtime = await startTestRuntime({ ...options, services });
 

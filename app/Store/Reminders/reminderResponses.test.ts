@@ -6,6 +6,7 @@ import { completeOccurrence, setOccurrenceStatus, undoCompletion } from '../occu
 import { deleteRoutine } from '../routineActions';
 import { listSnoozes } from '@Database/snoozeRepository';
 import { getRegularKey } from '@Domain/occurrenceId';
+import { simulateFullDisk } from '@Test/support/faults';
 
 const routine = createRoutine({ reminderTime: '22:00' });
 const mondayKey = getRegularKey(routine.id, '2027-03-01');
@@ -93,8 +94,7 @@ describe('Done', () => {
 
   it('keeps the notification after a failed write, and works on the next press', async () => {
     const { runtime, scheduler, response } = await deliverReminder('done');
-    runtime.services.reportError.mockImplementation(() => undefined);
-    runtime.services.sqlite.writeError = new Error('SQLITE_FULL');
+    simulateFullDisk(runtime.services);
     await runtime.reminders.handleResponse(response);
     expect(scheduler.deliveredIds).toHaveLength(1);
     expect(runtime.interfaceStore.getState().toast?.kind).toBe('error');
