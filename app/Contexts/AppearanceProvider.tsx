@@ -1,5 +1,6 @@
 import { createI18n, selectDeviceLanguage } from '@Locales/i18n';
 import type { Services } from '@Services/services';
+import { DEFAULT_THEME_NAME } from '@Types/settings';
 import { type PropsWithChildren, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -7,7 +8,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useRuntime } from './RuntimeProvider';
 import { ThemeProvider } from './ThemeProvider';
-import { DEFAULT_THEME_NAME } from '@Types/settings';
 
 /** The theme and language of the user's settings. */
 export function StoredAppearanceProvider({ children }: PropsWithChildren) {

@@ -1,5 +1,5 @@
 import type { CalendarEvent, DateRange, DateString } from '@Types/entities';
-import { and, between, eq, not, asc, desc, gte, lt, isNotNull, or } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gte, isNotNull, lt, not, or } from 'drizzle-orm';
 
 import { entityColumns } from './columns';
 import type { Reader } from './database';

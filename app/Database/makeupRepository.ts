@@ -1,10 +1,10 @@
 import { getEarlierDate } from '@Domain/dates';
 import { hasContent } from '@Domain/records';
-import type { Draft, Occurrence, DateString } from '@Types/entities';
+import type { DateString, Draft, Occurrence } from '@Types/entities';
 import { and, eq, gte } from 'drizzle-orm';
 
 import { entityColumns } from './columns';
-import type { Transaction, Reader } from './database';
+import type { Reader, Transaction } from './database';
 import { listRecords } from './recordRepository';
 import { saveRows } from './saveRows';
 import { occurrences } from './schema';

@@ -1,5 +1,5 @@
-import type { DateRange, Occurrence, DateString } from '@Types/entities';
-import { and, between, eq, not, ne } from 'drizzle-orm';
+import type { DateRange, DateString, Occurrence } from '@Types/entities';
+import { and, between, eq, ne, not } from 'drizzle-orm';
 
 import { entityColumns } from './columns';
 import type { Reader } from './database';

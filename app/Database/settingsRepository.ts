@@ -1,5 +1,5 @@
 import { DEFAULT_ACCOUNT_SETTINGS } from '@Types/account';
-import { type Settings, DEFAULT_THEME_NAME } from '@Types/settings';
+import { DEFAULT_THEME_NAME, type Settings } from '@Types/settings';
 import { sql } from 'drizzle-orm';
 
 import type { Reader, Transaction } from './database';

@@ -1,4 +1,5 @@
 import type { ScheduledNotification } from '@Types/reminders';
+
 import type { Reader, Transaction } from './database';
 import { snoozes } from './schema';
 import { isOneOf } from './storedRows';

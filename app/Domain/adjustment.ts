@@ -1,9 +1,9 @@
+import { DAYS_PER_WEEK } from '@Constants/time';
 import type { Routine } from '@Types/entities';
 import type { Adjustment, AppliedSuggestion } from '@Types/insights';
 
 import type { RoutinePatch } from './inputSchemas';
 import { listScheduledWeekdays } from './schedule';
-import { DAYS_PER_WEEK } from '@Constants/time';
 
 /** The routine's weekdays, whether or not it is turned off. */
 function listWeekdays(routine: Routine): number[] {

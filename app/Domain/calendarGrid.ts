@@ -1,9 +1,9 @@
+import { DAYS_PER_WEEK } from '@Constants/time';
 import type { DateRange, DateString } from '@Types/entities';
 
 import { splitIntoChunks } from './arrays';
 import type { Completion } from './completion';
 import { getPeriodRange, isInRange, listDates } from './dates';
-import { DAYS_PER_WEEK } from '@Constants/time';
 
 export type HeatmapStatus = 'done' | 'rested' | 'notDone';
 

@@ -1,4 +1,5 @@
 import { type Category, CATEGORY_COLORS, type CategoryColor } from '@Types/entities';
+
 import { sanitizeText } from './text';
 
 function normalizeCategoryName(name: string): string {

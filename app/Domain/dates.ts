@@ -1,7 +1,7 @@
+import { DAY_MS } from '@Constants/time';
 import type { DateRange, DateString, TimeString } from '@Types/entities';
 import type { PeriodKind } from '@Types/insights';
 import moment from 'moment';
-import { DAY_MS } from '@Constants/time';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DIGIT_ZERO = '0'.charCodeAt(0);

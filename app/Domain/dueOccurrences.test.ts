@@ -1,8 +1,8 @@
 import { createOccurrence, createRoutine } from '@Test/support/factories';
 import type { Occurrence, Routine } from '@Types/entities';
 
-import { listDueOccurrences } from './dueOccurrences';
 import { getDayOfMonth } from './dates';
+import { listDueOccurrences } from './dueOccurrences';
 
 const FIRST_WEEK = { start: '2027-03-01', end: '2027-03-07' };
 

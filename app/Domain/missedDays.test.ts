@@ -1,8 +1,8 @@
 import { createDailyOccurrences, createOccurrence, createRoutine } from '@Test/support/factories';
 import type { Occurrence, Routine } from '@Types/entities';
 
-import { canMoveOccurrence, listUnsettledOccurrences } from './missedDays';
 import { getDayOfMonth } from './dates';
+import { canMoveOccurrence, listUnsettledOccurrences } from './missedDays';
 
 const TODAY = '2027-03-10';
 const routine = createRoutine();

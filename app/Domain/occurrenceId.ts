@@ -1,4 +1,4 @@
-import type { OccurrenceKey, DateString } from '@Types/entities';
+import type { DateString, OccurrenceKey } from '@Types/entities';
 import { v5 as createUuidV5 } from 'uuid';
 
 /** Part of the stored format: another namespace would give existing occurrences second IDs. */

@@ -4,12 +4,12 @@ import type { Period } from '@Types/insights';
 import { groupBy } from './arrays';
 import { type Completion, summarizeCompletion } from './completion';
 import {
+  getDayRange,
   getEarlierDate,
   getPeriodRange,
   getWeekday,
   isInRange,
   listDates,
-  getDayRange,
 } from './dates';
 import type { DueOccurrence } from './dueOccurrences';
 

@@ -1,7 +1,7 @@
 import type { DateString } from '@Types/entities';
 import type { RateCounts } from '@Types/insights';
 
-import { summarizeCompletion, getCompletionTotal } from './completion';
+import { getCompletionTotal, summarizeCompletion } from './completion';
 import type { DueOccurrence } from './dueOccurrences';
 
 /** Rested occurrences and today's pending ones are not samples. */

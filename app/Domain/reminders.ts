@@ -1,11 +1,11 @@
+import { DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_DAY } from '@Constants/time';
 import type { CalendarEvent, DateRange, DateString, Occurrence, Routine } from '@Types/entities';
 import type { ReminderSource, ScheduledNotification } from '@Types/reminders';
 
 import { compareStrings, indexById } from './arrays';
-import { addDays, getLocalDate, toInstant, getDayRange } from './dates';
+import { addDays, getDayRange, getLocalDate, toInstant } from './dates';
 import { type DueOccurrence, listDueOccurrences } from './dueOccurrences';
 import { getReminderId, getSnoozeId } from './reminderId';
-import { MINUTES_PER_DAY, DAYS_PER_WEEK, MINUTE_MS } from '@Constants/time';
 
 export const SNOOZE_MINUTES = 10;
 export const UNTIMED_EVENT_REMINDER_TIME = '09:00';

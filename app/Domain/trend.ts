@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@Constants/time';
 import type { DateRange, DateString } from '@Types/entities';
 import { type Period, type RateCounts, TREND_LABELS, type TrendLabel } from '@Types/insights';
 
@@ -5,7 +6,6 @@ import { groupBy } from './arrays';
 import { addDays, countDaysBetween, getEarlierDate, getPeriodRange, isInRange } from './dates';
 import type { DueOccurrence } from './dueOccurrences';
 import { compareRates, countSamples, getRate, isBelowPercent } from './rates';
-import { DAYS_PER_WEEK } from '@Constants/time';
 
 const TAKING_ROOT_WEEK_COUNT = 3;
 const TAKING_ROOT_PERCENT = 80;

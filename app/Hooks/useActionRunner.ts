@@ -1,7 +1,7 @@
 import { useRuntime } from '@Contexts/RuntimeProvider';
+import { reportActionFailure } from '@Store/actionFailure';
 import type { Runtime } from '@Store/runtime';
 import { useCallback, useRef, useState } from 'react';
-import { reportActionFailure } from '@Store/actionFailure';
 
 interface ActionRunner {
   /**

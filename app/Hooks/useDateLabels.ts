@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@Constants/time';
 import { countDaysBetween, WEEKDAYS_FROM_MONDAY } from '@Domain/dates';
 import { capitalize } from '@Locales/formatter';
 import type { DateString, Schedule } from '@Types/entities';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from './useClock';
 import { useFormatter } from './useFormatter';
-import { DAYS_PER_WEEK } from '@Constants/time';
 
 const RELATIVE_DAY_KEYS = new Map<number, `common.${'yesterday' | 'today' | 'tomorrow'}`>([
   [-1, 'common.yesterday'],

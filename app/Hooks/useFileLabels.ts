@@ -1,9 +1,9 @@
 import type { FileProblem } from '@Services/Backup/fileError';
 import { shortenName } from '@Services/Backup/importText';
+import { MAX_BYTES, MEGABYTE } from '@Services/Backup/sizeLimits';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from './useFormatter';
-import { MAX_BYTES, MEGABYTE } from '@Services/Backup/sizeLimits';
 
 const KILOBYTE = 1000;
 const GIGABYTE = 1000 * MEGABYTE;

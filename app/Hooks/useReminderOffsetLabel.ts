@@ -1,10 +1,10 @@
 import { EVENT_REMINDER_OFFSETS } from '@Constants/limits';
+import { MINUTES_PER_DAY } from '@Constants/time';
 import { UNTIMED_EVENT_REMINDER_TIME } from '@Domain/reminders';
 import type { CalendarEvent } from '@Types/entities';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from './useFormatter';
-import { MINUTES_PER_DAY } from '@Constants/time';
 
 /** Returns a function that describes when an event reminds, such as "1 hour before". */
 export function useReminderOffsetLabel() {

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /**

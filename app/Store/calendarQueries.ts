@@ -4,9 +4,10 @@ import { listRecords } from '@Database/recordRepository';
 import { listRoutines } from '@Database/routineRepository';
 import { groupBy } from '@Domain/arrays';
 import { calculateCompletion, type Completion, summarizeCompletion } from '@Domain/completion';
-import { listDates, getDayRange } from '@Domain/dates';
+import { getDayRange, listDates } from '@Domain/dates';
 import { type DueOccurrence, listDueOccurrences } from '@Domain/dueOccurrences';
 import { getOccurrenceId } from '@Domain/occurrenceId';
+import { hasContent } from '@Domain/records';
 import type {
   CalendarEvent,
   CompletionRecord,
@@ -17,7 +18,6 @@ import type {
 
 import { defineQuery } from './queries';
 import { type CategorizedRoutine, loadRoutineCatalog } from './routineQueries';
-import { hasContent } from '@Domain/records';
 
 export interface DaySummary {
   completion: Completion;

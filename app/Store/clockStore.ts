@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@Constants/time';
 import { getLocalDate } from '@Domain/dates';
 import type { Clock } from '@Services/Device/deviceServices';
 import type { Services } from '@Services/services';
 import type { DateString } from '@Types/entities';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MINUTE_MS } from '@Constants/time';
 
 export interface ClockState {
   /** Updated at the start of each minute and on resume. */

@@ -1,4 +1,4 @@
-import { findEvent, type EventPageRequest, listNearestEvents } from '@Database/eventRepository';
+import { type EventPageRequest, findEvent, listNearestEvents } from '@Database/eventRepository';
 import { listOccurrences } from '@Database/occurrenceRepository';
 import { findRoutine } from '@Database/routineRepository';
 import type { DateRange } from '@Types/entities';

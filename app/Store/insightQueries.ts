@@ -1,6 +1,6 @@
 import type { Reader } from '@Database/database';
 import { listEvents } from '@Database/eventRepository';
-import { listOccurrences, hasSettledOccurrence } from '@Database/occurrenceRepository';
+import { hasSettledOccurrence, listOccurrences } from '@Database/occurrenceRepository';
 import { listRecords } from '@Database/recordRepository';
 import { listRoutines } from '@Database/routineRepository';
 import { getSettings } from '@Database/settingsRepository';

@@ -7,8 +7,8 @@ import { getOccurrenceId } from '@Domain/occurrenceId';
 import type { DateString, OccurrenceKey } from '@Types/entities';
 
 import { defineQuery } from './queries';
-import { loadCurrentStreaks } from './streaks';
 import { loadDueOccurrences } from './routineQueries';
+import { loadCurrentStreaks } from './streaks';
 
 interface OccurrenceParameters {
   key: OccurrenceKey;

@@ -12,7 +12,7 @@ import type { Period } from '@Types/insights';
 import type { JournalEntry } from '@Types/journal';
 
 import { defineQuery } from './queries';
-import { type CategorizedRoutine, loadRoutineCatalog, loadDueOccurrences } from './routineQueries';
+import { type CategorizedRoutine, loadDueOccurrences, loadRoutineCatalog } from './routineQueries';
 import { loadStreaks } from './streaks';
 import { loadRoutineTrend } from './trends';
 

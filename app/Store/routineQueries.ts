@@ -1,13 +1,13 @@
 import type { TintName } from '@Constants/theme';
 import { listCategories } from '@Database/categoryRepository';
 import type { Reader } from '@Database/database';
+import { listOccurrences } from '@Database/occurrenceRepository';
 import { listRoutines } from '@Database/routineRepository';
 import { groupBy } from '@Domain/arrays';
-import type { Category, Routine, DateRange } from '@Types/entities';
+import { type DueOccurrence, listDueOccurrences } from '@Domain/dueOccurrences';
+import type { Category, DateRange, Routine } from '@Types/entities';
 
 import { defineQuery } from './queries';
-import { listDueOccurrences, type DueOccurrence } from '@Domain/dueOccurrences';
-import { listOccurrences } from '@Database/occurrenceRepository';
 
 export interface CategorizedRoutine extends Routine {
   /** Null when `categoryId` is null, or names a deleted or unknown category. */

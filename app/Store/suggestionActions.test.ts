@@ -5,9 +5,9 @@ import type { CompletionRecord } from '@Types/entities';
 import type { Adjustment } from '@Types/insights';
 
 import { insightsOverviewQuery } from './insightQueries';
+import { loadQuery } from './queries';
 import { deleteRoutine, updateRoutine } from './routineActions';
 import { applySuggestion, beginManualAdjustment, undoSuggestion } from './suggestionActions';
-import { loadQuery } from './queries';
 
 /** A Wednesday. */
 const TODAY = '2027-03-31';

@@ -1,4 +1,5 @@
 import type { Transaction } from '@Database/database';
+import { listPendingMakeups, listStoredPendingMakeups } from '@Database/makeupRepository';
 import { findOccurrence } from '@Database/occurrenceRepository';
 import { findRoutine } from '@Database/routineRepository';
 import { saveRows } from '@Database/saveRows';
@@ -12,7 +13,6 @@ import type { Routine } from '@Types/entities';
 import type { Adjustment, AppliedSuggestion } from '@Types/insights';
 
 import { applyRoutinePatch, getRoutine } from './routineActions';
-import { listStoredPendingMakeups, listPendingMakeups } from '@Database/makeupRepository';
 
 /** Stores what undo needs, and resolves to the routine as it is before the change. */
 async function saveUndoState(transaction: Transaction, adjustment: Adjustment): Promise<Routine> {

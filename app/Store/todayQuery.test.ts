@@ -12,9 +12,9 @@ import { setTimeZone } from '@Test/support/timeZone';
 
 import { markPrompted } from './missedDayActions';
 import { completeOccurrence } from './occurrenceActions';
+import { loadQuery } from './queries';
 import { updateRoutine } from './routineActions';
 import { todayQuery } from './todayQuery';
-import { loadQuery } from './queries';
 
 const LARGE_SEED_TIMEOUT_MS = 120_000;
 

@@ -4,7 +4,7 @@ import { listOccurrences } from '@Database/occurrenceRepository';
 import { listRecords } from '@Database/recordRepository';
 import { groupBy, indexById } from '@Domain/arrays';
 import { calculateCompletion, type Completion, summarizeCompletion } from '@Domain/completion';
-import { addDays, getPeriodRange, listDates, getDayRange } from '@Domain/dates';
+import { addDays, getDayRange, getPeriodRange, listDates } from '@Domain/dates';
 import { type DueOccurrence, listDueOccurrences } from '@Domain/dueOccurrences';
 import { getPromptRange, listUnsettledOccurrences } from '@Domain/missedDays';
 import { getOccurrenceId } from '@Domain/occurrenceId';

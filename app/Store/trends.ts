@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@Constants/time';
 import type { Reader } from '@Database/database';
 import { addDays } from '@Domain/dates';
 import type { DueOccurrence } from '@Domain/dueOccurrences';
@@ -10,7 +11,7 @@ import {
 } from '@Domain/trend';
 import type { DateString, Routine } from '@Types/entities';
 import type { PeriodKind } from '@Types/insights';
-import { DAYS_PER_WEEK } from '@Constants/time';
+
 import { loadDueOccurrences } from './routineQueries';
 
 const FIRST_PAGE_WEEK_COUNT = 4;

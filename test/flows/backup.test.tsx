@@ -1,7 +1,7 @@
 import { createLoopZip } from '@Test/support/backupFiles';
 import { createOccurrence, createRecord, createRoutine, PHOTO_KEY } from '@Test/support/factories';
 import { pressControl, renderApp } from '@Test/support/renderApp';
-import { readRows, readAllRows } from '@Test/support/testRuntime';
+import { readAllRows, readRows } from '@Test/support/testRuntime';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 const PHOTO = Uint8Array.of(0xff, 0xd8, 0xff, 1);

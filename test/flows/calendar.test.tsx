@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createOccurrence, createRecord, createRoutine } from '../support/factories';
+import { silenceErrorReports } from '../support/faults';
 import { enterText, pressControl, renderApp, resumeApp } from '../support/renderApp';
 import { insertRows, readRows } from '../support/testRuntime';
-import { silenceErrorReports } from '../support/faults';
 
 const now = '2027-03-18T09:41';
 const stretch = createRoutine({ createdAt: '2027-03-18' });

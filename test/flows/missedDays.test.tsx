@@ -5,6 +5,7 @@ import { pressControl, relaunchApp, renderApp, resumeApp } from '@Test/support/r
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 import { setTimeZone } from '@Test/support/timeZone';
 import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { simulateFullDisk } from '../support/faults';
 
 jest.mock('@Hooks/useIsLaunchSyncPending');

@@ -2,6 +2,7 @@ import { createRoutine } from '@Test/support/factories';
 import { enterText, pressControl, renderApp, resumeApp } from '@Test/support/renderApp';
 import { insertRows, readLiveRows, readRows } from '@Test/support/testRuntime';
 import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { simulateFullDisk } from '../support/faults';
 
 const routine = createRoutine();

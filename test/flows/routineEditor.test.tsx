@@ -4,6 +4,7 @@ import { createRoutine } from '@Test/support/factories';
 import { enterText, pressControl, renderApp } from '@Test/support/renderApp';
 import { readRows } from '@Test/support/testRuntime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { simulateFullDisk } from '../support/faults';
 
 /** A Monday. */

@@ -3,6 +3,7 @@ import { createCategory, createEvent, createRoutine } from '@Test/support/factor
 import { enterText, pressControl, renderApp } from '@Test/support/renderApp';
 import { readRows, type TestRuntimeOptions } from '@Test/support/testRuntime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { simulateFullDisk } from '../support/faults';
 
 const TODAY = '2027-03-15';

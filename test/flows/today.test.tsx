@@ -16,7 +16,8 @@ import {
 } from '@Test/support/renderApp';
 import { readLiveRows, readRows } from '@Test/support/testRuntime';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { simulateFullDisk, silenceErrorReports } from '../support/faults';
+
+import { silenceErrorReports, simulateFullDisk } from '../support/faults';
 
 // Every render of a row renders its icon, so these calls identify the rendered rows.
 jest.mock('@Components/RoutineIcon', () => ({ RoutineIcon: jest.fn(() => null) }));

@@ -2,6 +2,7 @@ import { DAY_MS } from '@Constants/time';
 import { createTestCredential } from '@Dev/testLogin';
 import { addDays } from '@Domain/dates';
 import { getMakeupKey } from '@Domain/missedDays';
+import { getRegularKey } from '@Domain/occurrenceId';
 import { applyMerge } from '@Services/Backup/mergeRows';
 import { deleteEvent } from '@Store/eventActions';
 import { markPrompted, moveOccurrence } from '@Store/missedDayActions';
@@ -12,7 +13,7 @@ import type { CompletionRecord, EntityCollections, OccurrenceKey } from '@Types/
 
 import { dropResponse, respondWith } from '../fakes/FakeNetwork';
 import { createTask } from '../support/backupFiles';
-import { createEvent, createRoutine, createEvents } from '../support/factories';
+import { createEvent, createEvents, createRoutine } from '../support/factories';
 import { insertRows, readRows } from '../support/testRuntime';
 import {
   type Backend,
@@ -22,7 +23,6 @@ import {
   startRealBackend,
 } from './backends';
 import { Device, syncUntilIdle } from './Device';
-import { getRegularKey } from '@Domain/occurrenceId';
 
 let backend: Backend;
 let email: string;

@@ -9,9 +9,9 @@ import {
   versionSchema,
 } from './backupFormat';
 import { FileError } from './fileError';
+import { assertWithinLimit } from './sizeLimits';
 import { createSubtask, reportProgress, ROWS_PER_STEP, type Task } from './task';
 import { readEntry, readEntryChunks, type ZipArchive } from './zipReader';
-import { assertWithinLimit } from './sizeLimits';
 
 interface Backup {
   exportedAt: Timestamp | null;

@@ -6,8 +6,8 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { ActionContext } from '../services';
 import { BACKUP_JSON_NAME, FORMAT_VERSION, getPhotoEntryName } from './backupFormat';
 import type { ExportFile } from './backupServices';
-import { createSubtask, reportProgress, type Task } from './task';
 import { assertWithinLimit } from './sizeLimits';
+import { createSubtask, reportProgress, type Task } from './task';
 
 const ROWS_PER_PAGE = 500;
 /** The fraction of the progress for the rows; the remainder is for the photos. */

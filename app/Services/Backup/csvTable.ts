@@ -1,7 +1,7 @@
+import { sanitizeText } from '@Domain/text';
 import Papa from 'papaparse';
 
 import { type CellLocation, type CellProblemCode, FileError } from './fileError';
-import { sanitizeText } from '@Domain/text';
 
 export interface Cell extends CellLocation {
   /** Trimmed; empty for a column that the file lacks. */

@@ -4,10 +4,10 @@ import { FileError } from './fileError';
 import { parseLoopCheckmarks } from './loopCheckmarks';
 import { LOOP_HABITS_NAME, type LoopHabit, parseLoopHabits } from './loopHabits';
 import { convertLoopHabit, type ImportedHabit } from './loopRows';
+import { assertWithinLimit } from './sizeLimits';
 import { reportProgress, type Task } from './task';
 import type { ZipEntry } from './zipDirectory';
 import { createByteSource, openZipArchive, readEntry, type ZipArchive } from './zipReader';
-import { assertWithinLimit } from './sizeLimits';
 
 /** Loop strips non-ASCII characters from the directory name, so only its number is reliable. */
 const CHECKMARKS_PATTERN = /^(\d+)[^/]*\/Checkmarks\.csv$/;

@@ -4,8 +4,8 @@ import { captureProblem, createZip } from '@Test/support/backupFiles';
 import fc from 'fast-check';
 import { strFromU8 } from 'fflate';
 
-import { createByteSource, openZipArchive, readEntry } from './zipReader';
 import { MAX_BYTES } from './sizeLimits';
+import { createByteSource, openZipArchive, readEntry } from './zipReader';
 
 const TEXT = 'A line that compresses well.\n'.repeat(20);
 const zip = createZip({ root: TEXT });

@@ -1,8 +1,8 @@
 import { getAppIcon, setAppIcon } from '@bsky.app/expo-dynamic-app-icon';
+import { DEFAULT_THEME_NAME } from '@Types/settings';
 import { Platform } from 'react-native';
 
 import type { AppIcon } from './deviceServices';
-import { DEFAULT_THEME_NAME } from '@Types/settings';
 
 /** What the library calls the primary icon. */
 const PRIMARY_ICON_NAME = 'DEFAULT';

@@ -1,9 +1,9 @@
+import { DEFAULT_THEME_NAME } from '@Types/settings';
 import { type Action, addListener, initial, setItems } from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
 import { nativeAppIcon } from '../Device/nativeAppIcon';
 import { QUICK_ACTION_IDS, type QuickActions } from './reminderServices';
-import { DEFAULT_THEME_NAME } from '@Types/settings';
 
 /** The Android resources come from the expo-quick-actions plugin in app.config.ts. */
 const ICONS =

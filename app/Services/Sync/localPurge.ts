@@ -1,3 +1,4 @@
+import { DAY_MS } from '@Constants/time';
 import type { Transaction } from '@Database/database';
 import { removePhotoUploads } from '@Database/photoUploadRepository';
 import {
@@ -9,7 +10,6 @@ import { getSettings, saveSettings } from '@Database/settingsRepository';
 
 import type { PhotoFiles } from '../Photos/photoServices';
 import type { ActionContext } from '../services';
-import { DAY_MS } from '@Constants/time';
 
 const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 const PHOTO_SCAN_INTERVAL_MS = 7 * DAY_MS;

@@ -3,12 +3,12 @@ import { dropRequest, dropResponse, respondWith } from '@Test/fakes/FakeNetwork'
 import { CAPTURED_PHOTO } from '@Test/fakes/fakePhotoServices';
 import { createTestCloud, runBeforeResponse } from '@Test/support/account';
 import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
+import { silenceErrorReports } from '@Test/support/faults';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 
 import { saveRecord } from '../recordActions';
 import { getRuntime } from '../runtime';
 import { countUnsentChanges } from './accountQueries';
-import { silenceErrorReports } from '@Test/support/faults';
 
 const OTHER_EMAIL = 'other@example.com';
 const routine = createRoutine();

@@ -1,12 +1,13 @@
+import { upsertStoredRows } from '@Database/storedRows';
 import { getMakeupKey } from '@Domain/missedDays';
 import { FixedClock } from '@Test/fakes/fakeDeviceServices';
 import { dropResponse, respondWith } from '@Test/fakes/FakeNetwork';
 import { createTestCloud, runBeforeResponse, syncInOrder } from '@Test/support/account';
 import {
   createEvent,
+  createEvents,
   createOccurrence,
   createRoutine,
-  createEvents,
 } from '@Test/support/factories';
 import { insertRows, readRows, type TestRuntime } from '@Test/support/testRuntime';
 
@@ -14,7 +15,6 @@ import { markPrompted, moveOccurrence } from '../missedDayActions';
 import { completeOccurrence, setOccurrenceStatus } from '../occurrenceActions';
 import { saveRecord } from '../recordActions';
 import { countUnsentChanges, failedItemsQuery } from './accountQueries';
-import { upsertStoredRows } from '@Database/storedRows';
 
 const routine = createRoutine();
 const event = createEvent();

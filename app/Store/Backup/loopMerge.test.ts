@@ -1,6 +1,6 @@
 import { createLoopZip, planRestoreFromBytes, restoreFromBytes } from '@Test/support/backupFiles';
 import { createCategory, createRoutine } from '@Test/support/factories';
-import { createTestRuntime, insertRows, readRows, readAllRows } from '@Test/support/testRuntime';
+import { createTestRuntime, insertRows, readAllRows, readRows } from '@Test/support/testRuntime';
 
 import { loadRoutineCatalog } from '../routineQueries';
 

@@ -22,7 +22,7 @@ import {
   createRecord,
   PHOTO_KEY,
 } from '@Test/support/factories';
-import { createTestRuntime, insertRows, readRows, readAllRows } from '@Test/support/testRuntime';
+import { createTestRuntime, insertRows, readAllRows, readRows } from '@Test/support/testRuntime';
 import { unzipSync } from 'fflate';
 
 import { setOccurrenceStatus } from '../occurrenceActions';

@@ -17,9 +17,9 @@ import {
 import {
   createTestRuntime,
   insertRows,
+  readAllRows,
   readRows,
   type TestRuntime,
-  readAllRows,
 } from '@Test/support/testRuntime';
 
 import { fetchMissingPhotos } from './exportActions';

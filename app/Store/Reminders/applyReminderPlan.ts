@@ -1,5 +1,8 @@
 import type { Reader } from '@Database/database';
+import { listEventsWithReminder } from '@Database/eventRepository';
+import { listOccurrencesOnDates } from '@Database/occurrenceRepository';
 import { listRoutines } from '@Database/routineRepository';
+import { deleteSnoozes, listSnoozes } from '@Database/snoozeRepository';
 import { listDates } from '@Domain/dates';
 import { parseReminderId } from '@Domain/reminderId';
 import { getReminderRange, hasReminder, isSourcePending } from '@Domain/reminders';
@@ -8,9 +11,6 @@ import type { ReminderPermission, ReminderSource } from '@Types/reminders';
 import type { CoreRuntime } from '../coreRuntime';
 import { createReminderRequests, RENEWAL_NOTIFICATION_ID } from './reminderRequests';
 import type { ReminderStore } from './reminderStore';
-import { listEventsWithReminder } from '@Database/eventRepository';
-import { listOccurrencesOnDates } from '@Database/occurrenceRepository';
-import { deleteSnoozes, listSnoozes } from '@Database/snoozeRepository';
 
 /** The rows of the planned range, and the earlier rows that a snooze or `dueSources` refers to. */
 async function loadReminderRows(reader: Reader, now: Date, dueSources: readonly ReminderSource[]) {

@@ -1,5 +1,6 @@
 import { createFakeServices } from '@Test/fakes/fakeServices';
 import { createRoutine } from '@Test/support/factories';
+import { silenceErrorReports } from '@Test/support/faults';
 import type * as NotificationMocks from '@Test/support/notificationMocks';
 import { createNativeResponse } from '@Test/support/notificationMocks';
 import { createTestRuntime, readRows } from '@Test/support/testRuntime';
@@ -9,7 +10,6 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { defineBackgroundTasks } from './nativeBackgroundTasks';
-import { silenceErrorReports } from '@Test/support/faults';
 
 jest.mock('expo-notifications', () =>
   jest

@@ -1,6 +1,8 @@
 import { saveRows } from '@Database/saveRows';
+import { getRegularKey } from '@Domain/occurrenceId';
 import { createFakeServices } from '@Test/fakes/fakeServices';
 import { createDailyOccurrences, createEvent, createRoutine } from '@Test/support/factories';
+import { silenceErrorReports } from '@Test/support/faults';
 import { listPendingTimes, startTestRuntime, waitForReplan } from '@Test/support/reminderRuntime';
 import { createTestRuntime, type TestRuntime } from '@Test/support/testRuntime';
 import { setTimeZone } from '@Test/support/timeZone';
@@ -9,8 +11,6 @@ import type { ReminderPermission } from '@Types/reminders';
 import { completeOccurrence, undoCompletion } from '../occurrenceActions';
 import { updateRoutine } from '../routineActions';
 import { updateSettings } from '../settingsStore';
-import { getRegularKey } from '@Domain/occurrenceId';
-import { silenceErrorReports } from '@Test/support/faults';
 
 const routine = createRoutine({ reminderTime: '08:00' });
 const options = { now: '2027-03-01T07:00', routines: [routine] };

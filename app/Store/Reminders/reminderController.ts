@@ -1,16 +1,16 @@
+import { deleteSnoozes } from '@Database/snoozeRepository';
 import { parseReminderId } from '@Domain/reminderId';
 import { SNOOZE_MINUTES } from '@Domain/reminders';
 import type { ReminderResponse } from '@Services/Reminders/reminderServices';
 import type { Language } from '@Types/settings';
 import pLimit from 'p-limit';
 
+import { reportActionFailure } from '../actionFailure';
 import type { CoreRuntime } from '../coreRuntime';
 import { applyReminderPlan } from './applyReminderPlan';
 import { applyReminderAction, getReminderDestination } from './reminderResponses';
 import { createReminderStore, type ReminderStore } from './reminderStore';
 import { subscribeToPlanInputs } from './reminderTriggers';
-import { deleteSnoozes } from '@Database/snoozeRepository';
-import { reportActionFailure } from '../actionFailure';
 
 /** Only `cancelAll` rejects. The other methods report their errors, and the next replan retries. */
 export interface ReminderController {

@@ -1,12 +1,12 @@
+import { listSnoozes } from '@Database/snoozeRepository';
+import { getRegularKey } from '@Domain/occurrenceId';
 import { createEvent, createOccurrence, createRoutine } from '@Test/support/factories';
+import { simulateFullDisk } from '@Test/support/faults';
 import { listPendingTimes, startTestRuntime, waitForReplan } from '@Test/support/reminderRuntime';
 import { insertRows, readRows, type TestRuntimeOptions } from '@Test/support/testRuntime';
 
 import { completeOccurrence, setOccurrenceStatus, undoCompletion } from '../occurrenceActions';
 import { deleteRoutine } from '../routineActions';
-import { listSnoozes } from '@Database/snoozeRepository';
-import { getRegularKey } from '@Domain/occurrenceId';
-import { simulateFullDisk } from '@Test/support/faults';
 
 const routine = createRoutine({ reminderTime: '22:00' });
 const mondayKey = getRegularKey(routine.id, '2027-03-01');

@@ -1,6 +1,8 @@
 import { findEvent } from '@Database/eventRepository';
 import { listOccurrences } from '@Database/occurrenceRepository';
 import { findRoutine } from '@Database/routineRepository';
+import { saveSnooze } from '@Database/snoozeRepository';
+import { getDayRange } from '@Domain/dates';
 import { createSnooze, listPendingOccurrences, SNOOZE_MINUTES } from '@Domain/reminders';
 import type { ReminderAction } from '@Services/Reminders/reminderServices';
 import type { ReminderSource } from '@Types/reminders';
@@ -8,8 +10,6 @@ import type { ReminderSource } from '@Types/reminders';
 import type { CoreRuntime } from '../coreRuntime';
 import { completeOccurrence } from '../occurrenceActions';
 import type { ReminderDestination } from './reminderStore';
-import { saveSnooze } from '@Database/snoozeRepository';
-import { getDayRange } from '@Domain/dates';
 
 /** Completes the first pending occurrence of the reminder's date, whatever today's date is. */
 async function completeSource(core: CoreRuntime, { sourceId, date }: ReminderSource) {

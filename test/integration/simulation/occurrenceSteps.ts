@@ -9,6 +9,7 @@ import {
 } from '@Store/missedDayActions';
 import { isOccurrenceMovable } from '@Store/missedDayQueries';
 import { completeOccurrence, setOccurrenceStatus, undoCompletion } from '@Store/occurrenceActions';
+import { loadQuery } from '@Store/queries';
 import { createRecordTarget, type RecordChanges, saveRecord } from '@Store/recordActions';
 import type { CompletionRecord } from '@Types/entities';
 
@@ -24,7 +25,6 @@ import {
   type WeightedSteps,
 } from './context';
 import type { NoteContent } from './NoteModel';
-import { loadQuery } from '@Store/queries';
 
 /** Few dates, so that the devices often edit the same occurrence. */
 const DAY_OFFSETS = [0, 0, -1, -1, -2];

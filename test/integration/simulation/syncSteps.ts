@@ -1,7 +1,7 @@
 import { DAY_MS } from '@Constants/time';
 import { createRandom } from '@Dev/seeds/random';
 
-import { type Interceptor, dropRequest, dropResponse, respondWith } from '../../fakes/FakeNetwork';
+import { dropRequest, dropResponse, type Interceptor, respondWith } from '../../fakes/FakeNetwork';
 import type { Device } from '../Device';
 import { CATALOG_STEPS } from './catalogSteps';
 import {
