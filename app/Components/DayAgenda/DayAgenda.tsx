@@ -69,7 +69,7 @@ export function DayAgenda({ date: requestedDate, Header = CompactHeader }: DayAg
         label={t('day.addEvent')}
         icon="add"
         variant="soft"
-        onPress={() => navigation.navigate('EventEditor', { date })}
+        onPress={() => navigation.navigate('EventEditor', { date: requestedDate })}
       />
       {editedItem && <OccurrenceEditor item={editedItem} onClose={() => setOpenedItem(null)} />}
     </Column>
