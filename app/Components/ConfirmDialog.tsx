@@ -19,11 +19,11 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
   const { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const cancel = () => onAnswer(false);
+  const cancelDialog = () => onAnswer(false);
 
   return (
-    <Overlay label={title} onRequestClose={cancel}>
-      <Scrim onPress={cancel} />
+    <Overlay label={title} onRequestClose={cancelDialog}>
+      <Scrim onPress={cancelDialog} />
       <View style={styles.container}>
         <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
@@ -39,7 +39,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
             <Button
               label={cancelLabel ?? t('common.cancel')}
               variant="secondary"
-              onPress={cancel}
+              onPress={cancelDialog}
             />
           </Column>
         </ScrollView>

@@ -1,5 +1,6 @@
 import { useTheme } from '@Contexts/ThemeProvider';
 import type { Completion } from '@Domain/completion';
+import { getDayOfMonth } from '@Domain/dates';
 import type { DateString } from '@Types/entities';
 
 import { Column } from './Layout';
@@ -36,7 +37,7 @@ export function DayRing({ date, completionRate, isHighlighted, size = 38 }: DayR
         color={isHighlighted ? colors.onAccent : textColor}
         maxFontSizeMultiplier={1.3}
       >
-        {Number(date.slice(-2))}
+        {getDayOfMonth(date)}
       </Text>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { getCompletionTotal } from '@Domain/completion';
 import { useToday } from '@Hooks/useClock';
 import { useDatabaseQuery } from '@Hooks/useDatabaseQuery';
 import { useDateLabels } from '@Hooks/useDateLabels';
@@ -44,7 +45,7 @@ export function DayAgenda({ date: requestedDate, Header = CompactHeader }: DayAg
   if (!query.isSuccess) return <QueryFallback query={query} />;
 
   const { date, completion, items, events } = query.data;
-  const total = completion.dueCount - completion.restedCount;
+  const total = getCompletionTotal(completion);
   const editedItem = items.find(({ id }) => id === openedItem?.id) ?? openedItem;
 
   return (

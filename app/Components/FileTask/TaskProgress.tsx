@@ -29,7 +29,7 @@ export function TaskProgress({ title, percent, onCancel }: TaskProgressProps) {
 
   usePreventRemove(true, ({ data }) => setLeaveAction(data.action));
 
-  function cancel() {
+  function cancelTask() {
     setIsCanceling(true);
     onCancel();
   }
@@ -41,7 +41,7 @@ export function TaskProgress({ title, percent, onCancel }: TaskProgressProps) {
           label={t('common.cancel')}
           variant="secondary"
           isBusy={isCanceling}
-          onPress={cancel}
+          onPress={cancelTask}
         />
       }
     >

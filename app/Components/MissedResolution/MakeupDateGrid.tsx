@@ -1,5 +1,5 @@
 import { SPACING } from '@Constants/theme';
-import { getWeekday, listDates } from '@Domain/dates';
+import { getDayOfMonth, getWeekday, listDates } from '@Domain/dates';
 import { getMoveRange } from '@Domain/missedDays';
 import { useToday } from '@Hooks/useClock';
 import { useDateLabels } from '@Hooks/useDateLabels';
@@ -41,7 +41,7 @@ export function MakeupDateGrid({ isDisabled, onSelect }: MakeupDateGridProps) {
               : capitalize(formatWeekday(getWeekday(date), 'short'))}
           </Text>
           <Text variant="heading" isCentered>
-            {Number(date.slice(-2))}
+            {getDayOfMonth(date)}
           </Text>
         </Touchable>
       ))}

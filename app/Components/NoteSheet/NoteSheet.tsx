@@ -1,6 +1,7 @@
 import { MAX_LENGTH } from '@Constants/limits';
 import { SPACING } from '@Constants/theme';
 import { useTheme } from '@Contexts/ThemeProvider';
+import { hasContent } from '@Domain/records';
 import { useConfirm } from '@Hooks/useConfirm';
 import { useDateLabels } from '@Hooks/useDateLabels';
 import { useDiscardConfirmation } from '@Hooks/useDiscardConfirmation';
@@ -39,7 +40,7 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
   const confirmDiscard = useDiscardConfirmation();
   const form = useNoteForm(occurrence, record);
   const isAfterCompletion = streak !== undefined;
-  const hasContent = Boolean(record?.note ?? record?.photoRemoteKey);
+  const canDelete = record !== null && hasContent(record);
   const title = isAfterCompletion ? t('note.completedTitle', { name: routine.name }) : routine.name;
 
   const isBadgeInline = useScaledWidth() >= BREAKPOINTS.narrow;
@@ -52,7 +53,7 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
   }
 
   async function saveNote() {
-    if (await form.save()) onClose();
+    if (await form.saveNote()) onClose();
   }
 
   async function deleteNote() {
@@ -62,7 +63,7 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await form.clear())) onClose();
+    if (isConfirmed && (await form.clearNote())) onClose();
   }
 
   return (
@@ -86,7 +87,7 @@ export function NoteSheet({ occurrence, routine, record, streak, onClose }: Note
           )}
         </Column>
         {isBadgeInline && streakBadge}
-        {!isAfterCompletion && hasContent && (
+        {!isAfterCompletion && canDelete && (
           <IconButton
             icon="trash-outline"
             label={t('note.delete')}

@@ -40,7 +40,7 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
   /** An unchanged field is omitted, so an edit that synced in meanwhile is kept. */
   const getNoteChange = () => (isNoteChanged() ? form.getValues('note') : undefined);
 
-  async function save(): Promise<boolean> {
+  async function saveNote(): Promise<boolean> {
     if (!(await form.trigger())) return false;
     const capturedBytes = photo?.kind === 'captured' ? photo.photo.bytes : null;
     const changes = {
@@ -50,7 +50,7 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
     return runAction((runtime) => saveRecord(runtime, target, changes));
   }
 
-  function clear(): Promise<boolean> {
+  function clearNote(): Promise<boolean> {
     return runAction((runtime) => saveRecord(runtime, target, { note: null, photoBytes: null }));
   }
 
@@ -84,8 +84,8 @@ export function useNoteForm(occurrence: OccurrenceKey, record: CompletionRecord 
     hasUnsavedChanges: () => isNoteChanged() || isPhotoChanged,
     isDirty: form.formState.isDirty || isPhotoChanged,
     isBusy: isRunning,
-    save,
-    clear,
+    saveNote,
+    clearNote,
     addPhoto,
     removePhoto: () => setPhoto(null),
   };

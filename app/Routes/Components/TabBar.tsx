@@ -43,6 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <TabBarBackground />
         <Row role="tablist" align="stretch" style={styles.tabs}>
           {state.routes.map((route, index) => {
+            // `BottomTabBarProps` types every route name as a string.
             const { labelKey, icon } = TABS[route.name as keyof TabParamList];
             const isSelected = index === state.index;
             return (

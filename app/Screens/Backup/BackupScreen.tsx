@@ -22,7 +22,7 @@ function BackupStep() {
     return <TaskProgress title={title} percent={progress.percent} onCancel={actions.cancelTask} />;
   }
   if (failure) {
-    const retry = () => void actions.startExport(failure.step === 'csv' ? 'csv' : 'zip');
+    const retryExport = () => void actions.startExport(failure.step === 'csv' ? 'csv' : 'zip');
     return (
       <TaskResult
         icon="alert-circle"
@@ -31,8 +31,8 @@ function BackupStep() {
         message={failure.problem ? getProblemMessage(failure.problem) : t('backup.failedMessage')}
         footer={
           <>
-            <Button label={t('common.retry')} icon="refresh" onPress={retry} />
-            <Button label={t('common.cancel')} variant="secondary" onPress={actions.reset} />
+            <Button label={t('common.retry')} icon="refresh" onPress={retryExport} />
+            <Button label={t('common.cancel')} variant="secondary" onPress={actions.resetExport} />
           </>
         }
       />
@@ -55,7 +55,11 @@ function BackupStep() {
                 onPress={() => void actions.startExport('zip')}
               />
             ) : (
-              <Button label={t('common.cancel')} variant="secondary" onPress={actions.reset} />
+              <Button
+                label={t('common.cancel')}
+                variant="secondary"
+                onPress={actions.resetExport}
+              />
             )}
           </>
         }
@@ -63,8 +67,8 @@ function BackupStep() {
     );
   }
   if (finishedExport) {
-    const share = () => void actions.shareExport(finishedExport);
-    return <ExportResult file={finishedExport} onShare={share} onDone={actions.reset} />;
+    const shareFile = () => void actions.shareExport(finishedExport);
+    return <ExportResult file={finishedExport} onShare={shareFile} onDone={actions.resetExport} />;
   }
   return <ExportOptions onSelect={(format) => void actions.startExport(format)} />;
 }

@@ -25,14 +25,14 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
   const [imageSize, setImageSize] = useState<Size | null>(null);
   const [isDecodeFailed, setIsDecodeFailed] = useState(false);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
-  const close = () => {
+  const closeViewer = () => {
     if (navigation.isFocused()) navigation.goBack();
   };
   const { gesture, photoStyle, fadeStyle } = useZoomGestures({
     viewport,
     fitted: imageSize ? getFittedSize(imageSize, viewport) : viewport,
     onTap: () => setAreControlsVisible((isVisible) => !isVisible),
-    onClose: close,
+    onClose: closeViewer,
   });
 
   function renderPhoto() {
@@ -75,7 +75,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
       accessibilityViewIsModal
       role="dialog"
       aria-label={t('journal.photo')}
-      onAccessibilityEscape={close}
+      onAccessibilityEscape={closeViewer}
       onLayout={({ nativeEvent: { layout } }) =>
         setViewport({ width: layout.width, height: layout.height })
       }
@@ -88,7 +88,7 @@ export function PhotoViewerScreen({ route, navigation }: RootScreenProps<'PhotoV
         </View>
       </GestureDetector>
       {areControlsVisible && (
-        <ViewerControls title={title} caption={caption} style={fadeStyle} onClose={close} />
+        <ViewerControls title={title} caption={caption} style={fadeStyle} onClose={closeViewer} />
       )}
     </Column>
   );

@@ -47,7 +47,7 @@ export function useExport() {
     setMissingPhotoCount(missingCount ?? 0);
   }
 
-  function reset() {
+  function resetExport() {
     clearFailure();
     setMissingPhotoCount(0);
     setFinishedExport(null);
@@ -60,6 +60,6 @@ export function useExport() {
     startExport,
     writeExport,
     shareExport,
-    reset,
+    resetExport,
   };
 }

@@ -4,6 +4,7 @@ import { Row } from '@Components/Layout';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/theme';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
+import { getCompletionTotal } from '@Domain/completion';
 import { useToday } from '@Hooks/useClock';
 import { useDateLabels } from '@Hooks/useDateLabels';
 import type { DaySummary } from '@Store/calendarQueries';
@@ -29,7 +30,7 @@ function useDayLabel(date: DateString, summary?: DaySummary): string {
   const isToday = useToday() === date;
   if (!summary) return dateLabel;
   const { completion, eventCount, pendingMakeupCount } = summary;
-  const total = completion.dueCount - completion.restedCount;
+  const total = getCompletionTotal(completion);
   return [
     total > 0
       ? t('common.dayProgress', { date: dateLabel, done: completion.doneCount, total })

@@ -36,7 +36,7 @@ export function BarChart({ kind, bars, selectedIndex, onSelect }: BarChartProps)
   // The first and last bars touch the edges, so that they align with the text above.
   const getBarX = (index: number) => (index * (width - barWidth)) / (bars.length - 1);
 
-  // A month's bars are narrower than a finger, so dragging across them selects too.
+  // A month's bars are narrower than a touch target, so dragging across them selects too.
   const dragGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
     .runOnJS(true)

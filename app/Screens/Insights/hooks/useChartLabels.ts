@@ -1,4 +1,4 @@
-import type { Completion } from '@Domain/completion';
+import { type Completion, getCompletionTotal } from '@Domain/completion';
 import { getWeekday, listDates } from '@Domain/dates';
 import type { ChartBar } from '@Domain/periodSummary';
 import { useToday } from '@Hooks/useClock';
@@ -22,9 +22,10 @@ export function useChartLabels(kind: PeriodKind) {
   }
 
   /** "14 of 17 completed · 1 rested · 2 left today". The total leaves out rested days. */
-  function getCountsLabel({ doneCount, dueCount, restedCount, pendingCount }: Completion): string {
+  function getCountsLabel(completion: Completion): string {
+    const { doneCount, dueCount, restedCount, pendingCount } = completion;
     if (dueCount === 0) return t('insights.counts.nothingDue');
-    const total = dueCount - restedCount;
+    const total = getCompletionTotal(completion);
     const parts = [
       total > 0 && t('insights.counts.completed', { done: doneCount, total }),
       restedCount > 0 && t('insights.counts.rested', { count: restedCount }),

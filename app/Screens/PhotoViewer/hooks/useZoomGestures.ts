@@ -36,25 +36,29 @@ export function useZoomGestures({ viewport, fitted, onTap, onClose }: ZoomOption
   /** A drag that was part of a pinch must not close the viewer. */
   const isClosingDrag = useSharedValue(false);
 
-  function moveTo({ x, y }: Point, targetScale: number, isAnimated: boolean) {
+  function setTransform({ x, y }: Point, targetScale: number, isAnimated: boolean) {
     'worklet';
     const max = getMaxOffset(fitted, viewport, targetScale);
-    const transition = (value: number) => (isAnimated ? withTiming(value) : value);
-    scale.set(transition(targetScale));
-    offsetX.set(transition(clamp(x, -max.x, max.x)));
-    offsetY.set(transition(clamp(y, -max.y, max.y)));
+    const applyTransition = (value: number) => (isAnimated ? withTiming(value) : value);
+    scale.set(applyTransition(targetScale));
+    offsetX.set(applyTransition(clamp(x, -max.x, max.x)));
+    offsetY.set(applyTransition(clamp(y, -max.y, max.y)));
   }
 
-  function zoomAt({ x, y }: Point, targetScale: number, isAnimated: boolean) {
+  function zoomAtPoint({ x, y }: Point, targetScale: number, isAnimated: boolean) {
     'worklet';
     const focus = { x: x - viewport.width / 2, y: y - viewport.height / 2 };
     const offset = { x: offsetX.get(), y: offsetY.get() };
-    moveTo(getZoomedOffset(offset, focus, targetScale / scale.get()), targetScale, isAnimated);
+    setTransform(
+      getZoomedOffset(offset, focus, targetScale / scale.get()),
+      targetScale,
+      isAnimated,
+    );
   }
 
   const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
     isClosingDrag.set(false);
-    zoomAt({ x: focalX, y: focalY }, clamp(scale.get() * scaleChange, 1, MAX_SCALE), false);
+    zoomAtPoint({ x: focalX, y: focalY }, clamp(scale.get() * scaleChange, 1, MAX_SCALE), false);
   });
 
   const pan = Gesture.Pan()
@@ -64,7 +68,7 @@ export function useZoomGestures({ viewport, fitted, onTap, onClose }: ZoomOption
     })
     .onChange(({ changeX, changeY, translationY }) => {
       closeOffset.set(isClosingDrag.get() ? translationY : 0);
-      moveTo({ x: offsetX.get() + changeX, y: offsetY.get() + changeY }, scale.get(), false);
+      setTransform({ x: offsetX.get() + changeX, y: offsetY.get() + changeY }, scale.get(), false);
     })
     .onEnd(({ translationY, velocityX, velocityY }, isCompleted) => {
       const isFarOrFast =
@@ -83,7 +87,7 @@ export function useZoomGestures({ viewport, fitted, onTap, onClose }: ZoomOption
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({ x, y }) => {
-      zoomAt({ x, y }, scale.get() < MIN_ZOOMED_SCALE ? DOUBLE_TAP_SCALE : 1, true);
+      zoomAtPoint({ x, y }, scale.get() < MIN_ZOOMED_SCALE ? DOUBLE_TAP_SCALE : 1, true);
     });
 
   const singleTap = Gesture.Tap()

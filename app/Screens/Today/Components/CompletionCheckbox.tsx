@@ -14,11 +14,11 @@ interface CompletionCheckboxProps {
   onPress: () => void;
 }
 
-/** expo-checkbox has no pressed state and is smaller than a thumb, so its wrapper is the control. */
+/** expo-checkbox has no pressed state and too small a touch target, so its wrapper is the control. */
 export function CompletionCheckbox({ label, isChecked, onPress }: CompletionCheckboxProps) {
   const { colors, scheme } = useTheme();
   const styles = useStyles();
-  // The check mark is always white, and a dark theme's accent is too light to carry it.
+  // The check mark is always white, and a dark theme's accent is too light for enough contrast.
   const fillColor = scheme === 'dark' ? colors.heroStart : colors.accent;
   const fillStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isChecked ? 1 : 0, { duration: 120 }),

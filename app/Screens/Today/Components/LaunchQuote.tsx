@@ -26,10 +26,10 @@ function QuoteOverlay() {
   const insets = useSafeAreaInsets();
   const date = useClock('foregroundDate');
   const quote = selectDailyQuote(language, date);
-  const dismiss = () => dismissQuote(runtime, date);
+  const closeQuote = () => dismissQuote(runtime, date);
 
   return (
-    <Overlay label={t('settings.quote')} onRequestClose={dismiss}>
+    <Overlay label={t('settings.quote')} onRequestClose={closeQuote}>
       <SystemBars isOverDarkSurface />
       <HeroGradient
         style={[
@@ -53,7 +53,7 @@ function QuoteOverlay() {
             </Text>
           </Row>
         </ScrollView>
-        <Button label={t('common.dismiss')} variant="onHero" onPress={dismiss} />
+        <Button label={t('common.dismiss')} variant="onHero" onPress={closeQuote} />
       </HeroGradient>
     </Overlay>
   );

@@ -4,7 +4,7 @@ import { Column, Row } from '@Components/Layout';
 import { ProgressRing } from '@Components/ProgressRing';
 import { Text } from '@Components/Text';
 import { useTheme } from '@Contexts/ThemeProvider';
-import type { Completion } from '@Domain/completion';
+import { type Completion, getCompletionTotal } from '@Domain/completion';
 import { useFormatter } from '@Hooks/useFormatter';
 import type { CategorizedRoutine } from '@Store/routineQueries';
 import { useTranslation } from 'react-i18next';
@@ -46,12 +46,12 @@ function useProgressText({ completion, nextRoutine }: ProgressCardProps) {
 }
 
 export function ProgressCard(props: ProgressCardProps) {
-  const { doneCount, dueCount, restedCount, completionRate } = props.completion;
+  const { doneCount, completionRate } = props.completion;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatRate } = useFormatter();
   const { title, detail } = useProgressText(props);
-  const total = dueCount - restedCount;
+  const total = getCompletionTotal(props.completion);
   return (
     <HeroCard
       accessible

@@ -8,6 +8,7 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS } from '@Constants/theme';
 import { createStyleHook, useTheme } from '@Contexts/ThemeProvider';
+import { hasContent } from '@Domain/records';
 import { useFormatter } from '@Hooks/useFormatter';
 import { BREAKPOINTS, useScaledWidth } from '@Hooks/useScaledWidth';
 import { useNavigation } from '@react-navigation/native';
@@ -52,7 +53,7 @@ export const RoutineRow = memo(function RoutineRow(props: RoutineRowProps) {
   const isDone = occurrence.status === 'done';
   const isRested = occurrence.status === 'rested';
   const streakColor = isDone ? solid : colors.textMuted;
-  const recordWithContent = records.find((record) => record.note ?? record.photoRemoteKey);
+  const recordWithContent = records.find(hasContent);
   const tintStyle = useAnimatedStyle(() => ({ opacity: withTiming(isDone ? 1 : 0) }));
   const checkboxLabel =
     occurrence.originalDate === null
@@ -77,7 +78,12 @@ export const RoutineRow = memo(function RoutineRow(props: RoutineRowProps) {
 
   return (
     <Row
-      style={[cardStyles.card, styles.row, isRested && styles.rested, isDragging && styles.lifted]}
+      style={[
+        cardStyles.card,
+        styles.row,
+        isRested && styles.rested,
+        isDragging && styles.dragging,
+      ]}
     >
       <Animated.View style={[styles.tint, { backgroundColor: soft }, tintStyle]} />
       {isDone && (
@@ -134,7 +140,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.tabInactive,
     backgroundColor: colors.background,
   },
-  lifted: {
+  dragging: {
     boxShadow: [
       { offsetX: 0, offsetY: 6, blurRadius: 16, spreadDistance: -6, color: colors.scrim },
     ],

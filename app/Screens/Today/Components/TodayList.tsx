@@ -4,6 +4,7 @@ import { type ReorderableItem, ReorderableList } from '@Components/ReorderableLi
 import { useScrollContentStyle } from '@Components/Screen';
 import { SectionHeader } from '@Components/SectionHeader';
 import { SPACING } from '@Constants/theme';
+import { getCompletionTotal } from '@Domain/completion';
 import { useActionRunner } from '@Hooks/useActionRunner';
 import { moveRoutine } from '@Store/routineActions';
 import type { CategoryItem, TodayItem } from '@Store/todayQuery';
@@ -37,7 +38,7 @@ function isSameRoutine(item: TodayItem, other: TodayItem): boolean {
 
 function CategoryHeader({ item: { category, completion } }: { item: CategoryItem }) {
   const { t } = useTranslation();
-  const total = completion.dueCount - completion.restedCount;
+  const total = getCompletionTotal(completion);
   return (
     <View style={styles.sectionHeader}>
       <SectionHeader

@@ -3,6 +3,7 @@ import { Row } from '@Components/Layout';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { SPACING } from '@Constants/theme';
+import { getCompletionTotal } from '@Domain/completion';
 import { getWeekday } from '@Domain/dates';
 import { useDateLabels } from '@Hooks/useDateLabels';
 import { useFormatter } from '@Hooks/useFormatter';
@@ -21,7 +22,7 @@ const DayButton = memo(function DayButton(props: { day: DayCompletion; isToday: 
   const { getDateLabel } = useDateLabels();
   const navigation = useNavigation();
   const date = getDateLabel(day.date);
-  const total = day.dueCount - day.restedCount;
+  const total = getCompletionTotal(day);
   return (
     <Touchable
       aria-label={total > 0 ? t('common.dayProgress', { date, done: day.doneCount, total }) : date}

@@ -75,7 +75,7 @@ export function useMissedDayPrompt(
 
   const setPhase = (phase: PromptPhase) => setState((latest) => latest && { ...latest, phase });
 
-  function submit(action: (context: Runtime) => Promise<void>, nextPhase: PromptPhase) {
+  function submitAnswer(action: (context: Runtime) => Promise<void>, nextPhase: PromptPhase) {
     void runAction(async (context) => {
       setPhase('answered');
       try {
@@ -97,11 +97,11 @@ export function useMissedDayPrompt(
         await setOccurrenceStatus(context, state.occurrence, answer);
         context.services.haptics.play(answer === 'done' ? 'completion' : 'selection');
       };
-      submit(saveStatus, answer === 'missed' ? 'resolving' : 'closed');
+      submitAnswer(saveStatus, answer === 'missed' ? 'resolving' : 'closed');
     },
     restAll() {
       const keys = [state, ...queue].map(({ occurrence }) => occurrence);
-      submit((context) => restOccurrences(context, keys), 'closed');
+      submitAnswer((context) => restOccurrences(context, keys), 'closed');
     },
     dismiss() {
       setPhase('answered');
