@@ -1,4 +1,4 @@
-import { dragOnto } from './support/drag';
+import { dragRowOnto } from './support/drag';
 import { clickButton, openEditor, openRoutinesAndEvents } from './support/editors';
 import { expect, openApp, test } from './support/preview';
 
@@ -47,7 +47,7 @@ test('a dragged category is first on Today after a reload', async ({ page }) => 
   await clickButton(page, /^Categories/);
   const rows = page.getByRole('button', { name: /, \d routines?$/ });
 
-  await dragOnto(page, rows.last(), rows.first());
+  await dragRowOnto(page, rows.last(), rows.first());
   await expect(rows).toHaveText([/Evening/, /Morning/, /Fitness/]);
   await clickButton(page, 'Back');
   await expect(page.getByRole('heading', { name: /^(Morning|Evening)$/ }).first()).toHaveText(

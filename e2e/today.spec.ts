@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { dragOnto } from './support/drag';
+import { dragRowOnto } from './support/drag';
 import { clickButton } from './support/editors';
 import { expect, openApp, test } from './support/preview';
 import { addRoutine, completeRoutine, getCheckbox, getRoutineButton } from './support/today';
@@ -33,7 +33,7 @@ test('acceptance check 4: B dragged above A stays there after a reload', async (
   await addRoutine(page, 'Bravo');
   await expectRowOrder(page, ['Alpha', 'Bravo']);
 
-  await dragOnto(page, getRoutineButton(page, 'Bravo'), getRoutineButton(page, 'Alpha'));
+  await dragRowOnto(page, getRoutineButton(page, 'Bravo'), getRoutineButton(page, 'Alpha'));
   // The progress card follows the stored order, and the rows follow the drop at once.
   await expect(page.getByText('Next: Bravo')).toBeVisible();
   await page.reload();
@@ -45,7 +45,7 @@ test('a routine dragged into another category stays there after a reload', async
   await openApp(page, { seed: 'demo' });
   const source = getRoutineButton(page, 'Read 20 pages');
 
-  await dragOnto(page, source, getRoutineButton(page, 'Glass of water'));
+  await dragRowOnto(page, source, getRoutineButton(page, 'Glass of water'));
   await expect(page.getByText('2 of 3')).toBeVisible();
   await page.reload();
 

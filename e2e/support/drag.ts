@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 const LONG_PRESS_MS = 700;
 
 /** Long-presses `source`, and drops it on the upper half of `target`. */
-export async function dragOnto(page: Page, source: Locator, target: Locator): Promise<void> {
+export async function dragRowOnto(page: Page, source: Locator, target: Locator): Promise<void> {
   const targetBox = await target.boundingBox();
   if (!targetBox) throw new Error('target has no bounding box');
   await source.hover();
