@@ -25,7 +25,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const [tourName, runTour] of Object.entries(TOURS)) {
   test(`the ${tourName} tour has no axe violation in light or dark`, async ({ page }) => {
-    async function inspect(name: string) {
+    async function inspectScreen(name: string) {
       await waitForContent(page);
       // Polling outlasts a transition, during which the colors are not final.
       await expect.poll(() => listViolations(page), `${name} in light`).toEqual([]);
@@ -37,6 +37,6 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
     }
 
     await openApp(page, { seed: 'demo' });
-    await runTour({ page, text: en, inspect });
+    await runTour({ page, text: en, inspectScreen });
   });
 }

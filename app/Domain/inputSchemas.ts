@@ -28,6 +28,8 @@ function createNameSchema(max: number) {
 
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
+export const dateSchema = z.string().date();
+
 export const noteSchema = createTextSchema(MAX_LENGTH.note);
 
 export const categoryInputSchema = z.object({
@@ -37,7 +39,7 @@ export const categoryInputSchema = z.object({
 
 export const eventInputSchema = z.object({
   title: createNameSchema(MAX_LENGTH.eventTitle),
-  date: z.string().date(),
+  date: dateSchema,
   time: z.nullable(timeSchema),
   /** An empty note is stored as null. */
   note: noteSchema,

@@ -1,2 +1,2 @@
-/** The row that an action targets was deleted after its screen had loaded it, so a retry fails too. */
+/** An action's target row was deleted after the screen loaded it, so a retry fails too. */
 export class DeletedRowError extends Error {}

@@ -77,7 +77,7 @@ async function storePhoto({ services }: ActionContext, bytes: Uint8Array): Promi
   return key;
 }
 
-/** Creates or updates a record. Clearing both fields keeps the row, which holds the completion time. */
+/** Creates or updates a record. Clearing both fields keeps the row for its `completedAt`. */
 export async function saveRecord(
   context: ActionContext,
   target: RecordTarget,

@@ -29,7 +29,7 @@ async function saveUndoState(transaction: Transaction, adjustment: Adjustment): 
   return routine;
 }
 
-/** Restores the makeups that turning off deleted, unless their date is past or their original is no longer `moved`. */
+/** Undeletes each of `pendingMakeupIds` from today on whose original is still `moved`. */
 async function restoreMakeups(transaction: Transaction, applied: AppliedSuggestion): Promise<void> {
   const { routineId } = applied.adjustment;
   const today = getLocalDate(transaction.now);
@@ -53,7 +53,7 @@ export function applySuggestion(
   });
 }
 
-/** Call it before opening the editor: the suggestion is applied once the routine has fewer weekdays. */
+/** Call it before opening the editor. The suggestion counts as applied after a weekday is removed. */
 export async function beginManualAdjustment(
   { database }: ActionContext,
   adjustment: Adjustment,

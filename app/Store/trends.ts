@@ -16,7 +16,7 @@ import { loadDueOccurrences } from './routineQueries';
 
 const FIRST_PAGE_WEEK_COUNT = 4;
 
-/** `dueInWindow` covers `trendWindow.range`. Weeks before it are read only when the label needs them. */
+/** `dueInWindow` covers `trendWindow.range`. Earlier weeks are read only if the label needs them. */
 export async function resolveTrend(
   reader: Reader,
   routine: Routine,

@@ -21,10 +21,10 @@ function createBrowserTokenStorage(): TokenStorage {
 const browserNetwork: Network = {
   subscribe(listener) {
     const abortController = new AbortController();
-    const notify = () => listener(navigator.onLine);
-    window.addEventListener('online', notify, { signal: abortController.signal });
-    window.addEventListener('offline', notify, { signal: abortController.signal });
-    notify();
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener, { signal: abortController.signal });
+    window.addEventListener('offline', notifyListener, { signal: abortController.signal });
+    notifyListener();
     return () => abortController.abort();
   },
 };

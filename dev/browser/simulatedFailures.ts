@@ -9,7 +9,7 @@ interface SimulatedFailures {
   startFailures: () => void;
 }
 
-/** Makes the database fail as the `failure` option says: `open`, `newerVersion`, `read` or `write`. */
+/** Fails the database per the `failure` option: `open`, `newerVersion`, `read` or `write`. */
 export function simulateFailures(services: Services): SimulatedFailures {
   const failure = getPreviewOption('failure');
   if (failure === null) return { services, startFailures: () => undefined };

@@ -3,7 +3,7 @@ import { isScheduledOnDate } from '@Domain/schedule';
 import type { DateString, EntityCollections, OccurrenceStatus, Routine } from '@Types/entities';
 
 import { DEMO_CATEGORIES, DEMO_EVENTS, DEMO_ROUTINES, type DemoRoutine } from './demoContent';
-import { createRandom, getCyclicItem, type Random } from './random';
+import { createRandom, type Random, sampleItem } from './random';
 import { SeedBuilder } from './SeedBuilder';
 
 const HISTORY_DAY_COUNT = 122;
@@ -30,7 +30,7 @@ function addHistory(
     }
     if (date >= scriptStart) return demo.missedIndexes.includes(index) ? 'missed' : 'done';
     if (random.sampleBoolean(demo.completionRate)) return 'done';
-    return getCyclicItem(NOT_DONE_STATUSES, random.getInteger(NOT_DONE_STATUSES.length));
+    return sampleItem(random, NOT_DONE_STATUSES);
   }
 
   dueDates.forEach((date, index) => {

@@ -4,7 +4,7 @@ import { isScheduledOnDate } from '@Domain/schedule';
 import { CATEGORY_COLORS, type DateString, type EntityCollections } from '@Types/entities';
 
 import { DEMO_EVENTS, DEMO_ROUTINES } from './demoContent';
-import { createRandom, getCyclicItem } from './random';
+import { createRandom, getCyclicItem, sampleItem } from './random';
 import { SeedBuilder } from './SeedBuilder';
 
 const CATEGORY_NAMES = ['Morning', 'Fitness', 'Evening', 'Work', 'Home', 'Learning'];
@@ -54,7 +54,7 @@ export function generateLargeSeed(
       if (random.sampleBoolean(0.95 - (index % 5) * 0.05)) {
         const time = formatMinuteOfDay((7 + (index % 14)) * 60 + random.getInteger(90));
         const hasNote = random.sampleBoolean(NOTE_PROBABILITY);
-        const note = hasNote ? getCyclicItem(NOTES, random.getInteger(NOTES.length)) : null;
+        const note = hasNote ? sampleItem(random, NOTES) : null;
         builder.addCompletion(routine, date, { time, note });
       } else {
         const status = random.sampleBoolean(0.25) ? 'rested' : 'missed';

@@ -30,3 +30,7 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
   if (item === undefined) throw new Error(`index ${index} selects none of ${items.length} items`);
   return item;
 }
+
+export function sampleItem<Item>(random: Random, items: readonly Item[]): Item {
+  return getCyclicItem(items, random.getInteger(items.length));
+}

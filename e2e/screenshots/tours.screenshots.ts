@@ -18,9 +18,9 @@ for (const { language, text, appearance, locale, width, height } of VARIANTS) {
 
     for (const [tourName, runTour] of Object.entries(TOURS)) {
       test(tourName, async ({ page }) => {
-        const inspect = (name: string) => captureScreenshot(page, `${language}/${name}`);
+        const inspectScreen = (name: string) => captureScreenshot(page, `${language}/${name}`);
         await openApp(page, { seed: 'demo', language, appearance });
-        await runTour({ page, text, inspect });
+        await runTour({ page, text, inspectScreen });
       });
     }
   });

@@ -48,7 +48,7 @@ export class Session {
     }
   }
 
-  /** Writes the result of a request. The check is inside the transaction, so sign-out cannot race it. */
+  /** Checks inside the transaction that the session is open, so sign-out cannot race the write. */
   write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     return this.options.database.write((transaction) => {
       this.assertOpen();

@@ -1,5 +1,6 @@
 import {
   categoryInputSchema,
+  dateSchema,
   eventInputSchema,
   noteSchema,
   routineFieldsSchema,
@@ -22,7 +23,6 @@ export function getPhotoEntryName(key: string): string {
 
 // A photo key becomes a file name, so this pattern also keeps it inside the photo directory.
 const idSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
-const dateSchema = z.string().date();
 const timestampSchema = z.string().datetime({ precision: 3 });
 const syncedFields = { id: idSchema, updatedAt: timestampSchema, deleted: z.literal(false) };
 const { repeatType, weekdays, active } = routineFieldsSchema.shape;

@@ -1,12 +1,11 @@
+import { dateSchema } from '@Domain/inputSchemas';
 import type { DateString } from '@Types/entities';
-import { z } from 'zod/v3';
 
 import { type Cell, createCellError } from './csvTable';
 
 /** Three numbers, and the midnight that a spreadsheet can append. */
 const DATE_PATTERN = /^(\d{1,4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,4})\.?(?:[ T]0?0:00(?::00)?)?$/;
 const MIN_DATE = '1970-01-01';
-const dateSchema = z.string().date();
 
 /** The index of each field among the three numbers. */
 type FieldOrder = Record<'year' | 'month' | 'day', number>;

@@ -71,12 +71,17 @@ describe('values', () => {
     expect(notes).toEqual(['0 km', '2.499 km', '2.5 km', '10 km']);
   });
 
-  it('puts the amount above the note, and marks a skipped numerical day as rested', () => {
+  describe('a numerical habit with a note and a skipped day', () => {
+    const habitLine = 'Run,NUMERICAL,,,1,1,#000,km,AT_LEAST,2,false,';
     const lines = ['2027-03-01,5000,Windy', '2027-03-02,SKIP,'];
-    const { statuses, notes } = importHabit('Run,NUMERICAL,,,1,1,#000,km,AT_LEAST,2,false,', lines);
 
-    expect(statuses).toEqual(['done', 'rested']);
-    expect(notes).toEqual(['5 km\nWindy']);
+    it('puts the amount above the note', () => {
+      expect(importHabit(habitLine, lines).notes).toEqual(['5 km\nWindy']);
+    });
+
+    it('marks the skipped day as rested', () => {
+      expect(importHabit(habitLine, lines).statuses).toEqual(['done', 'rested']);
+    });
   });
 });
 

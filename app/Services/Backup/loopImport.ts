@@ -64,7 +64,7 @@ export function collectLoopRows(importedHabits: readonly ImportedHabit[]): LoopR
   };
 }
 
-/** Converts a CSV export of Loop Habit Tracker synchronously. An invalid file throws a `FileError`. */
+/** Converts a Loop Habit Tracker CSV export synchronously, or throws a `FileError`. */
 export function parseLoopExport(zipBytes: Uint8Array, today: DateString): LoopRows {
   const archive = openZipArchive(createByteSource(zipBytes), [LOOP_HABITS_NAME]);
   const { habits, importHabit } = openLoopExport(archive, today);

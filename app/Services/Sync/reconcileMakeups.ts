@@ -20,7 +20,7 @@ async function deleteMakeupsOfChangedOriginals(
   await deleteObsoleteMakeups(transaction, originals);
 }
 
-/** One device deleted the makeup as pending while another completed it. The note must stay visible. */
+/** Undeletes a makeup that one device deleted as pending while another added a note or a photo. */
 async function restoreMakeupsWithContent(
   transaction: Transaction,
   { occurrences, records }: EntityCollections,

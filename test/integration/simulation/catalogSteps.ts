@@ -1,3 +1,4 @@
+import { sampleItem } from '@Dev/seeds/random';
 import { addDays } from '@Domain/dates';
 import type { RoutinePatch } from '@Domain/inputSchemas';
 import { addCategory, deleteCategory, moveCategory, updateCategory } from '@Store/categoryActions';
@@ -10,7 +11,6 @@ import type { Device } from '../Device';
 import {
   generateText,
   logStep,
-  sampleItem,
   sampleOptionalItem,
   type Simulation,
   type Step,

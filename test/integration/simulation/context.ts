@@ -1,4 +1,4 @@
-import { getCyclicItem, type Random } from '@Dev/seeds/random';
+import { type Random, sampleItem } from '@Dev/seeds/random';
 import type { AxiosResponse } from 'axios';
 
 import type { Device } from '../Device';
@@ -21,10 +21,6 @@ export type WeightedSteps = [weight: number, step: Step][];
 
 export function logStep({ log }: Simulation, device: Device, description: string): void {
   log.push(`${device.name}: ${description}`);
-}
-
-export function sampleItem<Item>(random: Random, items: readonly Item[]): Item {
-  return getCyclicItem(items, random.getInteger(items.length));
 }
 
 export function sampleOptionalItem<Item>(random: Random, items: readonly Item[]): Item | null {

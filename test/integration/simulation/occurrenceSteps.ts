@@ -1,4 +1,5 @@
 import { listRecords } from '@Database/recordRepository';
+import { sampleItem } from '@Dev/seeds/random';
 import { addDays } from '@Domain/dates';
 import { type AgendaItem, agendaQuery } from '@Store/calendarQueries';
 import {
@@ -18,7 +19,6 @@ import type { Device } from '../Device';
 import {
   generateText,
   logStep,
-  sampleItem,
   sampleOptionalItem,
   type Simulation,
   type Step,

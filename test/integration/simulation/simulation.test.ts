@@ -1,5 +1,5 @@
 import { DAY_MS } from '@Constants/time';
-import { createRandom } from '@Dev/seeds/random';
+import { createRandom, sampleItem } from '@Dev/seeds/random';
 import { indexById } from '@Domain/arrays';
 import { createApiClient } from '@Services/Api/apiClient';
 import { COLLECTIONS, type SyncedEntity } from '@Types/entities';
@@ -7,7 +7,7 @@ import { COLLECTIONS, type SyncedEntity } from '@Types/entities';
 import { type Backend, createChanges, generateEmail, startRealBackend } from '../backends';
 import { Device, syncUntilIdle } from '../Device';
 import { createRoutine } from './catalogSteps';
-import { logStep, sampleItem, sampleStep, type Simulation } from './context';
+import { logStep, sampleStep, type Simulation } from './context';
 import { NoteModel } from './NoteModel';
 import {
   changeClock,

@@ -1,17 +1,10 @@
 import { DAY_MS } from '@Constants/time';
-import { createRandom } from '@Dev/seeds/random';
+import { createRandom, sampleItem } from '@Dev/seeds/random';
 
 import { dropRequest, dropResponse, type Interceptor, respondWith } from '../../fakes/FakeNetwork';
 import type { Device } from '../Device';
 import { CATALOG_STEPS } from './catalogSteps';
-import {
-  logStep,
-  sampleItem,
-  sampleStep,
-  type Simulation,
-  type Step,
-  type WeightedSteps,
-} from './context';
+import { logStep, sampleStep, type Simulation, type Step, type WeightedSteps } from './context';
 import { addRandomPhoto, OCCURRENCE_STEPS } from './occurrenceSteps';
 
 export const INJECTED_COMMIT_ERROR = new Error('Injected commit failure');
@@ -57,8 +50,8 @@ const syncWithNetworkFault: Step = async (simulation, device) => {
 const syncWithEditInFlight: Step = async (simulation, device) => {
   const { random, devices } = simulation;
   const seed = random.getInteger(2 ** 31);
-  const edit = () => editRandomRow({ ...simulation, random: createRandom(seed) }, device);
-  await edit();
+  const applyEdit = () => editRandomRow({ ...simulation, random: createRandom(seed) }, device);
+  await applyEdit();
   if (random.sampleBoolean(0.5)) {
     // The response to the retry then contains the first edit, which must not replace the second.
     logStep(simulation, device, 'sync with a lost response');
@@ -66,7 +59,7 @@ const syncWithEditInFlight: Step = async (simulation, device) => {
   }
   logStep(simulation, device, 'send a sync request');
   await device.syncWithOperationInFlight(async () => {
-    await edit();
+    await applyEdit();
     const otherDevice = sampleItem(
       random,
       devices.filter((candidate) => candidate !== device),
