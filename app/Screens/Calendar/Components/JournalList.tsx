@@ -8,7 +8,7 @@ import type { CategorizedRoutine } from '@Store/routineQueries';
 import type { JournalFilter } from '@Types/journal';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, Keyboard } from 'react-native';
 
 import { type JournalPageState, useJournalPages } from '../hooks/useJournalPages';
 import { JournalEmptyState } from './JournalEmptyState';
@@ -39,7 +39,7 @@ export function JournalList({ routines, filter, onChangeFilter }: JournalListPro
 
   if (!firstPageQuery.data?.entries.length) {
     return (
-      <ScreenScrollView keyboardDismissMode="on-drag">
+      <ScreenScrollView onScrollBeginDrag={Keyboard.dismiss}>
         {firstPageQuery.isSuccess ? (
           <JournalEmptyState filter={filter} onChangeFilter={onChangeFilter} />
         ) : (
@@ -68,7 +68,7 @@ export function JournalList({ routines, filter, onChangeFilter }: JournalListPro
       initialNumToRender={1}
       maxToRenderPerBatch={1}
       windowSize={7}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, { paddingTop: 0 }]}
     />
