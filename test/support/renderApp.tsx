@@ -6,15 +6,7 @@ import { createTestRuntime, type TestRuntime, type TestRuntimeOptions } from './
 
 type Role = Parameters<typeof screen.findByRole>[0];
 
-const renderedRuntimes: TestRuntime[] = [];
-
-afterEach(() => {
-  // Cached queries hold garbage-collection timers.
-  renderedRuntimes.splice(0).forEach(({ queryClient }) => queryClient.clear());
-});
-
 async function mountApp(runtime: TestRuntime): Promise<TestRuntime> {
-  renderedRuntimes.push(runtime);
   render(<App services={runtime.services} />);
   await screen.findAllByRole('tab', { includeHiddenElements: true });
   return runtime;

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import fc from 'fast-check';
 
 import { setTimeZone } from './timeZone';
@@ -6,6 +7,14 @@ import { setTimeZone } from './timeZone';
 Error.stackTraceLimit = 15;
 
 fc.configureGlobal({ seed: 20270301 });
+
+// A cached query's garbage-collection timer must not keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // Hermes lacks these, so code that relies on one must fail here too.
 for (const name of ['PluralRules', 'Segmenter', 'RelativeTimeFormat', 'ListFormat']) {
