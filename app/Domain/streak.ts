@@ -81,7 +81,9 @@ function listOutcomes(
   const makeupOutcomes = new Map<number, number>();
   let minIndex = 0;
 
-  for (const { date, status, isMakeup, deleted } of rows) {
+  // Without a JIT, `for...of` allocates an iterator result for every row.
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    const { date, status, isMakeup, deleted } = rows[rowIndex] as StreakRow;
     if (deleted) continue;
     const index = (dayNumberByDate.get(date) ?? memoizeDayNumber(date)) - startDay;
     // A typed array ignores a write past its end, so rows after the interval drop out.
